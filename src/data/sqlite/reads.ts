@@ -121,13 +121,17 @@ async function readGames(
   }));
 }
 
-async function readEntries(connection: SqlConnection, gameIds: string[]): Promise<Entry[]> {
+async function readEntries(
+  connection: SqlConnection,
+  gameIds: string[],
+  includesUndone = false,
+): Promise<Entry[]> {
   const rows = await connection.getAllAsync<StoredRow<Entry>>(
     `SELECT id, gameId, groupId, participantId, kind, rawPoints, multiplier, value, isMatch,
             isHidden, gameTypeId, roundNo, createdAt, undone
-     FROM entries WHERE gameId IN (${gameIds.map(() => '?').join(', ')}) AND undone = 0
+     FROM entries WHERE gameId IN (${gameIds.map(() => '?').join(', ')}) AND (undone = 0 OR ?)
      ORDER BY sequence`,
-    gameIds,
+    [...gameIds, Number(includesUndone)],
   );
   return rows.map((row) => ({
     ...row,
@@ -146,7 +150,11 @@ export async function readGameRecords(
   const recordsById = new Map<string, GameRecord>(
     games.map((game) => [game.id, { game, entries: [] }]),
   );
-  for (const entry of await readEntries(connection, [...recordsById.keys()])) {
+  for (const entry of await readEntries(
+    connection,
+    [...recordsById.keys()],
+    query.includesUndone,
+  )) {
     recordsById.get(entry.gameId)?.entries.push(entry);
   }
   return [...recordsById.values()];

@@ -27,6 +27,8 @@ export async function openSqliteRepository(connection: SqlConnection): Promise<R
     listGames: (profileId, query) =>
       enqueueTask(() => readGameRecords(connection, profileId, query)),
     saveGameChange: (change) => enqueueWrite(() => writeGameChange(connection, change)),
+    saveGameChangeBatch: (task) =>
+      enqueueWrite(() => task((change) => writeGameChange(connection, change))),
     renameProfile: (profileId, name) =>
       enqueueWrite(() =>
         connection.runAsync('UPDATE profiles SET name = ?, nameKey = ? WHERE id = ?', [
