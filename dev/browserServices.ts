@@ -1,0 +1,55 @@
+import type { AppServices, PickedFile } from '../src/services/appServices';
+import { openPreviewRepository } from './previewDatabase';
+
+const backButtonListeners: (() => void)[] = [];
+
+// react-native-web's Modal closes on the keyup of Escape. An intercepted key must not reach it.
+window.addEventListener(
+  'keyup',
+  (event) => {
+    const listener = backButtonListeners.at(-1);
+    if (event.key !== 'Escape' || !listener) return;
+    event.stopPropagation();
+    listener();
+  },
+  { capture: true },
+);
+
+/** Escape stands in for the back button. As on Android, only the newest listener is called. */
+function interceptBackButton(listener: () => void): () => void {
+  backButtonListeners.push(listener);
+  return () => {
+    backButtonListeners.splice(backButtonListeners.lastIndexOf(listener), 1);
+  };
+}
+
+async function downloadJsonFile(fileName: string, json: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+function uploadFile(): Promise<PickedFile | null> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.addEventListener('cancel', () => resolve(null));
+    input.addEventListener('change', () => {
+      const file = input.files?.[0];
+      resolve(file ? { byteCount: file.size, readText: () => file.text() } : null);
+    });
+    input.click();
+  });
+}
+
+export const browserServices: AppServices = {
+  openRepository: () => openPreviewRepository(new URLSearchParams(location.search).get('sample')),
+  playHapticTick: () => undefined,
+  keepScreenAwake: () => () => undefined,
+  interceptBackButton,
+  shareText: (text) => navigator.clipboard.writeText(text),
+  shareJsonFile: downloadJsonFile,
+  pickFile: uploadFile,
+};

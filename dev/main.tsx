@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { App } from '../App';
+import { browserServices } from './browserServices';
+
+function PreviewApp(): ReactElement {
+  return <App services={browserServices} />;
+}
+
+registerRootComponent(PreviewApp);
