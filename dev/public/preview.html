@@ -22,6 +22,7 @@
   </head>
   <body>
     <div id="root"></div>
-    <script src="/dev/main.bundle?platform=web&dev=true"></script>
+    <!-- expo-sqlite starts a Web Worker, which Metro serves only with lazy=true. -->
+    <script src="/dev/main.bundle?platform=web&dev=true&lazy=true"></script>
   </body>
 </html>
