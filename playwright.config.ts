@@ -1,9 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS } from './scripts/chromium.mjs';
-import { PREVIEW_URL } from './scripts/previewConfig.mjs';
+import { PREVIEW_PORT, PREVIEW_URL } from './scripts/previewConfig.mjs';
 
 export default defineConfig({
   testDir: 'e2e',
+  // Playwright clears outputDir, so concurrent runs need one each.
+  outputDir: `test-results/${PREVIEW_PORT}`,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
