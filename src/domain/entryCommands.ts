@@ -45,8 +45,6 @@ export function appendEntries<Settings extends object>(
   }));
   return {
     ...state,
-    // A game can stay empty for days, so its duration starts with its first entry.
-    game: state.entries.length === 0 ? { ...state.game, startedAt: now } : state.game,
     entries: [...state.entries, ...newEntries],
     dealer: isDeal({ kind }) ? moveDealer(state.dealer, 1) : state.dealer,
   };

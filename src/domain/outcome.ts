@@ -5,6 +5,14 @@ import type { BoardRules } from './rules/boardRules';
 import { getBoardRules } from './rules/registry';
 import { calculateTotals, findBestIndexes, getColumnIndex } from './totals';
 
+const JUDGED_FIELDS = [
+  'status',
+  'winnerParticipantId',
+  'isManuallyFinished',
+  'startedAt',
+  'endedAt',
+] as const;
+
 function findBestColumnIndexes(record: GameRecord, rules: BoardRules): number[] {
   return findBestIndexes(calculateTotals(record), rules.isLowestBest(record.game.settings));
 }
@@ -41,12 +49,17 @@ function determineWinnerIndexes(record: GameRecord, rules: BoardRules): number[]
   );
 }
 
+/** A game can stay empty for days, so it starts with its first entry that is not undone. */
+function getStartTime({ game, entries }: GameRecord): Timestamp {
+  return entries[0]?.createdAt ?? game.startedAt;
+}
+
 /** A game ends with its last entry, however much later the players finish or abandon it. */
 export function getEndTime({ game, entries }: GameRecord): Timestamp {
   return entries.at(-1)?.createdAt ?? game.startedAt;
 }
 
-/** Derives status and winner from the entries. An unchanged game keeps its identity. */
+/** Derives status, winner and times from the entries. An unchanged game keeps its identity. */
 export function judgeGame(record: GameRecord, boardType: BoardType): Game {
   const { game } = record;
   const rules = getBoardRules(boardType);
@@ -61,10 +74,10 @@ export function judgeGame(record: GameRecord, boardType: BoardType): Game {
     status: isFinished ? 'finished' : 'active',
     winnerParticipantId: winners.length === 1 ? getItemAt(winners, 0).participantId : null,
     isManuallyFinished,
+    startedAt: getStartTime(record),
     endedAt: isFinished ? getEndTime(record) : null,
   };
-  const judgedFields = ['status', 'winnerParticipantId', 'isManuallyFinished', 'endedAt'] as const;
-  return judgedFields.every((field) => judgedGame[field] === game[field]) ? game : judgedGame;
+  return JUDGED_FIELDS.every((field) => judgedGame[field] === game[field]) ? game : judgedGame;
 }
 
 export function getEntryBlocker(state: BoardState): EntryBlocker | null {
