@@ -22,6 +22,8 @@ export interface ParticipantStatistics extends DealStatistics {
   /** After the multiplier. */
   meldSum: number;
   bestDealValue: number | null;
+  /** The rule of the first game counted, by which `bestDealValue` compares all games. */
+  isLowestBest: boolean;
   exactHitCount: number;
   /** Sum of announced minus actual points: positive when the player announces too high. */
   announcementErrorSum: number;
@@ -39,7 +41,10 @@ export interface Statistics {
 
 const EMPTY_DEALS: DealStatistics = { dealCount: 0, rawPointsSum: 0, valueSum: 0, matchCount: 0 };
 
-function createParticipantStatistics(column: ScoreColumn): ParticipantStatistics {
+function createParticipantStatistics(
+  column: ScoreColumn,
+  isLowestBest: boolean,
+): ParticipantStatistics {
   return {
     ...EMPTY_DEALS,
     column,
@@ -47,6 +52,7 @@ function createParticipantStatistics(column: ScoreColumn): ParticipantStatistics
     meldCount: 0,
     meldSum: 0,
     bestDealValue: null,
+    isLowestBest,
     exactHitCount: 0,
     announcementErrorSum: 0,
     dealsByGameType: new Map(),
@@ -79,16 +85,16 @@ function countAnnouncement(
 function countGame(statistics: Statistics, record: GameRecord, boardType: BoardType): void {
   const { participantsById, roundCountsByMultiplier } = statistics;
   const winnerIndexes = findWinnerIndexes(record, boardType);
-  const selectBest = getBoardRules(boardType).isLowestBest(record.game.settings)
-    ? Math.min
-    : Math.max;
+  const isLowestBest = getBoardRules(boardType).isLowestBest(record.game.settings);
   const findAnnouncement = createAnnouncementLookup(record.entries);
 
   record.game.columns.forEach((column, columnIndex) => {
     const participant =
-      participantsById.get(column.participantId) ?? createParticipantStatistics(column);
+      participantsById.get(column.participantId) ??
+      createParticipantStatistics(column, isLowestBest);
     participantsById.set(column.participantId, participant);
     if (winnerIndexes.includes(columnIndex)) participant.winCount++;
+    const selectBest = participant.isLowestBest ? Math.min : Math.max;
 
     for (const entry of record.entries) {
       if (entry.participantId !== column.participantId || entry.kind === 'announce') continue;
