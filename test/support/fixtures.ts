@@ -65,3 +65,11 @@ export async function saveProfileFixture(
   }
   return result.state;
 }
+
+/** Returns the state of a new profile after `commands`. */
+export function createBoardFixture(
+  boardType: BoardType,
+  { commands = [], ...options }: ProfileFixtureOptions & { commands?: Command<never>[] } = {},
+): BoardState {
+  return runCommands(createProfileFixture(boardType, options).state, commands);
+}
