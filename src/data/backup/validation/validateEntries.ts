@@ -47,13 +47,17 @@ function isCompleteGroup(entries: Entry[], { columns }: Game): boolean {
 
 function findInvalidGroup({ game, entries }: GameRecord): EntryViolation | undefined {
   const groups = groupEntries(entries);
-  const nonAdjacentGroup = findDuplicate(groups, ({ id }) => id);
+  const invalidGroup =
+    groups.find((group) => !isCompleteGroup(group.entries, game)) ??
+    findDuplicate(groups, ({ id }) => id);
+  return invalidGroup && { entry: getItemAt(invalidGroup.entries, 0), field: 'group' };
+}
+
+/** `roundNo` never decreases, and increases after a deal. */
+function findInvalidRoundNo({ entries }: GameRecord): EntryViolation | undefined {
   let minRoundNo = 1;
-  for (const group of groups) {
+  for (const group of groupEntries(entries)) {
     const entry = getItemAt(group.entries, 0);
-    if (group === nonAdjacentGroup || !isCompleteGroup(group.entries, game)) {
-      return { entry, field: 'group' };
-    }
     if (entry.roundNo < minRoundNo) return { entry, field: 'roundNo' };
     minRoundNo = isDeal(group) ? entry.roundNo + 1 : entry.roundNo;
   }
@@ -81,6 +85,7 @@ export function validateEntries(
     findInvalidField(record, boardType) ??
     findInvalidGroup(record) ??
     ENTRY_RULES[boardType].findViolation?.(record) ??
+    findInvalidRoundNo(record) ??
     findInvalidScore(record, boardType);
   if (!violation) return;
   const { entry, field, problem = 'invalidValue' } = violation;

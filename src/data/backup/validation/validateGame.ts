@@ -77,7 +77,7 @@ export function validateGame(
   );
 
   const expectedGame = (isCurrent ? judgeGame : judgeEarlierGame)(record, boardType);
-  for (const key of ['status', 'isManuallyFinished', 'endedAt'] as const) {
+  for (const key of ['status', 'isManuallyFinished', 'startedAt', 'endedAt'] as const) {
     assertValue(game[key] === expectedGame[key], `${location}.${key}`);
   }
   assertValue(game.winnerParticipantId === expectedGame.winnerParticipantId, `${location}.winner`);
