@@ -22,7 +22,7 @@ const DEFAULT_WEIGHTS = {
   editEntry: 5,
   undoItem: 6,
   changeSetting: 7,
-  changeSeating: 2,
+  changeSeating: 3,
   setDealer: 1,
   toggleManualFinish: 5,
   changeTally: 2,

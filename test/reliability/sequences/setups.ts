@@ -100,13 +100,17 @@ export function changeSetting(model: Model, choices: Choices) {
 
 export function changeSeating(model: Model, choices: Choices) {
   const setup = getSetup(model);
-  const change = choices.pickItem(['order', 'firstDealer', 'playerCount']);
+  const change = choices.pickItem(['order', 'firstDealer', 'playerCount', 'dealerReplacement']);
   if (change === 'firstDealer') {
     return { ...setup, firstDealerId: choices.pickItem(model.playerIds) };
   }
   if (change === 'playerCount') {
     const playerCount = pickPlayerCount(model.boardType, model.teamIds.length, choices);
     return { ...setup, playerIds: resizeIds(model.playerIds, playerCount, choices) };
+  }
+  if (change === 'dealerReplacement') {
+    const otherIds = model.playerIds.filter((id) => id !== model.dealerId);
+    return { ...setup, playerIds: resizeIds(otherIds, model.playerIds.length, choices) };
   }
   const movedId = choices.pickItem(model.playerIds);
   const playerIds = model.playerIds.filter((id) => id !== movedId);
