@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCardStyles } from '../components/Card';
+import { Gradient } from '../components/Gradient';
+import { Icon } from '../components/Icon';
+import { describeTotals, ScoreSummary } from '../components/ScoreSummary';
+import { Column, Row } from '../components/Stack';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { useTheme } from '../components/useTheme';
+import type { BoardState } from '../domain/entities';
+import { radii } from '../theme';
+import { useTranslator } from '../translations/translator';
+
+export function ContinueCard({
+  board,
+  onPress,
+}: {
+  board: BoardState;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslator();
+  const { colors } = useTheme();
+  const cardStyles = useCardStyles();
+  const { name, boardType } = board.profile;
+  const title = `${name} · ${t(`boards.${boardType}.name`)}`;
+  return (
+    <Touchable
+      label={[t('home.continue'), title, ...describeTotals(board)].join(', ')}
+      onPress={onPress}
+      style={[cardStyles.frame, cardStyles.padded, { borderColor: colors.tintBorder }]}
+    >
+      <Row gap="sm">
+        <Column fill>
+          <Text variant="caption" weight="semibold" color="secondaryText" style={styles.overline}>
+            {t('home.continue')}
+          </Text>
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        </Column>
+        <View style={styles.playDisc}>
+          <Gradient name="buttonGradient" />
+          <Icon name="play" size={24} color="onFill" />
+        </View>
+      </Row>
+      <ScoreSummary record={board} boardType={boardType} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  overline: { textTransform: 'uppercase', letterSpacing: 0.4 },
+  playDisc: {
+    width: 44,
+    height: 44,
+    borderRadius: radii.round,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
