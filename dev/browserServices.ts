@@ -1,19 +1,13 @@
 import type { AppServices, PickedFile } from '../src/services/appServices';
+import { openWithFault } from './faults';
 import { openPreviewRepository } from './previewDatabase';
 
+const query = new URLSearchParams(location.search);
 const backButtonListeners: (() => void)[] = [];
 
-// react-native-web's Modal closes on the keyup of Escape. An intercepted key must not reach it.
-window.addEventListener(
-  'keyup',
-  (event) => {
-    const listener = backButtonListeners.at(-1);
-    if (event.key !== 'Escape' || !listener) return;
-    event.stopPropagation();
-    listener();
-  },
-  { capture: true },
-);
+window.addEventListener('keyup', (event) => {
+  if (event.key === 'Escape') backButtonListeners.at(-1)?.();
+});
 
 /** Escape stands in for the back button. As on Android, only the newest listener is called. */
 function interceptBackButton(listener: () => void): () => void {
@@ -45,7 +39,11 @@ function uploadFile(): Promise<PickedFile | null> {
 }
 
 export const browserServices: AppServices = {
-  openRepository: () => openPreviewRepository(new URLSearchParams(location.search).get('sample')),
+  openRepository: () =>
+    openWithFault(() => openPreviewRepository(query.get('sample')), query.get('fault')),
+  setSystemColorScheme: (colorScheme) => {
+    document.documentElement.style.colorScheme = colorScheme;
+  },
   playHapticTick: () => undefined,
   keepScreenAwake: () => () => undefined,
   interceptBackButton,

@@ -9,6 +9,8 @@ export interface PickedFile {
 /** Everything that needs the device. The entry point creates it and passes it to `App`. */
 export interface AppServices {
   openRepository(): Promise<Repository>;
+  /** Makes the system's bars and sheets match the app's theme. */
+  setSystemColorScheme(colorScheme: 'light' | 'dark'): void;
   playHapticTick(): void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;

@@ -9,7 +9,7 @@ import {
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { BackHandler, Platform, Share } from 'react-native';
+import { Appearance, BackHandler, Platform, Share } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { Repository } from '../data/repository';
 import { openSqliteRepository } from '../data/sqlite/sqliteRepository';
@@ -79,6 +79,7 @@ async function pickFile(): Promise<PickedFile | null> {
 
 export const phoneServices: AppServices = {
   openRepository,
+  setSystemColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
   playHapticTick,
   keepScreenAwake,
   interceptBackButton,

@@ -96,6 +96,14 @@ export function calculateNeededAverage({ neededPoints, openFactorSum }: TeamOutl
   return Math.ceil(neededPoints / openFactorSum);
 }
 
+/** Returns the leading team and its margin over the second, or null if the top is level. */
+export function findLead(outlooks: TeamOutlook[]): { columnIndex: number; margin: number } | null {
+  const totals = outlooks.map(({ total }) => total);
+  const [bestTotal = 0, secondTotal = 0] = [...totals].sort((first, second) => second - first);
+  const margin = bestTotal - secondTotal;
+  return margin === 0 ? null : { columnIndex: totals.indexOf(bestTotal), margin };
+}
+
 export function countCells({ rounds, teamCount }: CoiffeurSettings): number {
   return rounds * teamCount;
 }

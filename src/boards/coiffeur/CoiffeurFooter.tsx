@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCardStyles } from '../../components/Card';
+import { FittedNumber, getLongestLength } from '../../components/FittedNumber';
+import { Icon } from '../../components/Icon';
+import { Pill } from '../../components/Pill';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useWindowLayout } from '../../components/useLayout';
+import { getParticipantColors, useTheme } from '../../components/useTheme';
+import { calculateOutlooks, findLead } from '../../domain/rules/coiffeur';
+import type { CoiffeurSettings } from '../../domain/rules/coiffeurSettings';
+import { spacing } from '../../theme';
+import { useTranslator } from '../../translations/translator';
+import type { BoardProps } from '../shared/boardDefinition';
+import { getColumnName } from '../shared/descriptions';
+import { GridRow } from './GridRow';
+
+export function CoiffeurFooter({ board }: BoardProps<CoiffeurSettings>): ReactNode {
+  const { t } = useTranslator();
+  const theme = useTheme();
+  const cardStyles = useCardStyles();
+  const { isTablet, isShort } = useWindowLayout();
+  const outlooks = calculateOutlooks(board);
+  const lead = findLead(outlooks);
+  const reservedLength = getLongestLength(outlooks.map(({ total }) => String(total)));
+  const phoneFontSize = isShort ? 24 : 30;
+
+  return (
+    <Column gap="xs" style={[cardStyles.frame, styles.footer]}>
+      <GridRow
+        label={<Text variant="label">{t('coiffeur.total')}</Text>}
+        cells={outlooks.map(({ total }, columnIndex) => (
+          <FittedNumber
+            key={columnIndex}
+            testID={`total-${columnIndex}`}
+            text={String(total)}
+            reservedLength={reservedLength}
+            maxFontSize={isTablet ? 52 : phoneFontSize}
+            color={getParticipantColors(theme, columnIndex).text}
+          />
+        ))}
+      />
+      <GridRow
+        label={
+          <Text variant="small" color="secondaryText">
+            {t('coiffeur.reachable')}
+          </Text>
+        }
+        cells={outlooks.map(({ reachablePoints }, columnIndex) => (
+          <Text
+            key={columnIndex}
+            testID={`reachable-${columnIndex}`}
+            variant="label"
+            weight="semibold"
+            align="center"
+            numberOfLines={1}
+          >
+            {reachablePoints}
+          </Text>
+        ))}
+      />
+      <Row gap="xs" style={styles.lead}>
+        <Icon
+          name={lead ? 'crown' : 'equal'}
+          size={16}
+          color={lead ? 'warning' : 'secondaryText'}
+        />
+        <Text variant="small" weight="semibold" numberOfLines={2} style={styles.leadText}>
+          {lead
+            ? t('coiffeur.margin', {
+                name: getColumnName(board, lead.columnIndex),
+                points: lead.margin,
+              })
+            : t('coiffeur.level')}
+        </Text>
+        {/* Only the leader can be uncatchable, so the badge stands beside the leader's name. */}
+        {outlooks.some(({ status }) => status === 'uncatchable') && (
+          <Pill tone="success" icon="trophy" text={t('coiffeur.uncatchable')} />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingVertical: spacing.xs },
+  lead: { minHeight: 26, paddingHorizontal: spacing.sm },
+  leadText: { flex: 1 },
+});

@@ -1,0 +1,123 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useCardStyles } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useWindowLayout } from '../../components/useLayout';
+import { createStylesHook } from '../../components/useTheme';
+import type { Entry } from '../../domain/entities';
+import { findCellEntry } from '../../domain/rules/coiffeur';
+import type { CoiffeurSettings, GameType } from '../../domain/rules/coiffeurSettings';
+import { radii, spacing } from '../../theme';
+import { useTranslator } from '../../translations/translator';
+import type { BoardProps } from '../shared/boardDefinition';
+import { describeProduct } from '../shared/descriptions';
+import { useBoardCommands } from '../shared/useBoardCommands';
+import { CellModal } from './CellModal';
+import { CoiffeurFooter } from './CoiffeurFooter';
+import { getGameTypeName } from './GameTypeIcon';
+import { GameTypeLabel, TeamHeaderRow } from './gridParts';
+import { GridRow } from './GridRow';
+
+interface CellProps {
+  /** Names the cell's game type and team. */
+  position: string;
+  entry: Entry | undefined;
+  testID: string;
+  onPress: () => void;
+}
+
+function Cell({ position, entry, ...props }: CellProps): ReactNode {
+  const { t } = useTranslator();
+  const styles = useStyles();
+  const { isTablet } = useWindowLayout();
+  if (!entry) {
+    return (
+      <Touchable label={`${position}, ${t('coiffeur.openCell')}`} style={styles.cell} {...props}>
+        <View style={styles.openCell}>
+          <Icon name="plus" size={20} color="accent" />
+        </View>
+      </Touchable>
+    );
+  }
+  const product = describeProduct(entry, t);
+  return (
+    <Touchable label={`${position}, ${product} = ${entry.value}`} style={styles.cell} {...props}>
+      <Text variant={isTablet ? 'title' : 'heading'} align="center" numberOfLines={1}>
+        {entry.value}
+      </Text>
+      <Text
+        variant="caption"
+        align="center"
+        weight={entry.isMatch ? 'bold' : 'regular'}
+        color={entry.isMatch ? 'warning' : 'secondaryText'}
+      >
+        {product}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function CoiffeurGrid({ board }: BoardProps<CoiffeurSettings>): ReactNode {
+  const { t } = useTranslator();
+  const styles = useStyles();
+  const cardStyles = useCardStyles();
+  const { openBoardDialog, openEntryDialog } = useBoardCommands();
+  const teamNames = board.game.columns.map(({ name }) => name);
+
+  function renderRow(gameType: GameType, rowIndex: number): ReactNode {
+    const typeName = getGameTypeName(gameType, t);
+    const cells = teamNames.map((teamName, columnIndex) => {
+      const entry = findCellEntry(board, gameType.id, columnIndex);
+      const openDialog = entry ? openBoardDialog : openEntryDialog;
+      return (
+        <Cell
+          key={columnIndex}
+          position={`${typeName}, ${teamName}`}
+          entry={entry}
+          testID={`cell-${rowIndex}-${columnIndex}`}
+          onPress={() => openDialog(<CellModal gameType={gameType} columnIndex={columnIndex} />)}
+        />
+      );
+    });
+    return (
+      <GridRow
+        key={gameType.id}
+        style={styles.row}
+        label={<GameTypeLabel id={gameType.id} name={typeName} factor={gameType.factor} />}
+        cells={cells}
+      />
+    );
+  }
+
+  return (
+    <Column fill gap="sm">
+      <Column fill style={cardStyles.frame}>
+        <TeamHeaderRow names={teamNames} />
+        <ScrollView contentContainerStyle={styles.rows}>
+          {board.game.settings.types.map(renderRow)}
+        </ScrollView>
+      </Column>
+      <CoiffeurFooter board={board} />
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  rows: { flexGrow: 1 },
+  row: { flexGrow: 1, borderTopWidth: 1, borderTopColor: colors.key },
+  cell: { flexGrow: 1, paddingVertical: spacing.xs },
+  openCell: {
+    flexGrow: 1,
+    maxHeight: 52,
+    marginHorizontal: 6,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    borderRadius: radii.field,
+  },
+}));

@@ -1,0 +1,16 @@
+import type { Entry, GameRecord } from '../../domain/entities';
+import { getGameType } from '../../domain/rules/coiffeur';
+import type { CoiffeurSettings } from '../../domain/rules/coiffeurSettings';
+import type { EntryDescription } from '../../listitems/HistoryItem';
+import type { Translate } from '../../translations/translator';
+import { describeProduct, describeSingleEntry } from '../shared/descriptions';
+import { getGameTypeName } from './GameTypeIcon';
+
+export function describeCell(
+  entry: Entry,
+  record: GameRecord<CoiffeurSettings>,
+  t: Translate,
+): EntryDescription {
+  const title = getGameTypeName(getGameType(record.game.settings, entry.gameTypeId), t);
+  return describeSingleEntry(title, entry, record, describeProduct(entry, t));
+}

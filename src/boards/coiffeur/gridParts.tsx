@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useWindowLayout } from '../../components/useLayout';
+import { getParticipantColors, useTheme } from '../../components/useTheme';
+import type { GameTypeId } from '../../domain/rules/coiffeurSettings';
+import { spacing } from '../../theme';
+import { GameTypeIcon } from './GameTypeIcon';
+import { GridRow } from './GridRow';
+
+export function TeamHeaderRow({ names }: { names: string[] }): ReactNode {
+  const theme = useTheme();
+  const { isTablet, isShort } = useWindowLayout();
+  const phoneVariant = names.length > 2 ? 'caption' : 'label';
+  return (
+    <GridRow
+      style={{ minHeight: isShort ? 32 : 44 }}
+      cells={names.map((name, columnIndex) => (
+        <Column
+          key={columnIndex}
+          style={[styles.team, { backgroundColor: getParticipantColors(theme, columnIndex).fill }]}
+        >
+          <Text
+            variant={isTablet ? 'heading' : phoneVariant}
+            weight="bold"
+            color="onFill"
+            align="center"
+            numberOfLines={2}
+          >
+            {name}
+          </Text>
+        </Column>
+      ))}
+    />
+  );
+}
+
+interface GameTypeLabelProps {
+  id: GameTypeId;
+  name: string;
+  factor?: number;
+}
+
+export function GameTypeLabel({ id, name, factor }: GameTypeLabelProps): ReactNode {
+  const { isTablet } = useWindowLayout();
+  return (
+    <Row gap="sm">
+      <GameTypeIcon id={id} />
+      <Column fill>
+        <Text
+          variant={isTablet ? 'heading' : 'label'}
+          weight="semibold"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+        >
+          {name}
+        </Text>
+        {factor !== undefined && (
+          <Text variant="caption" weight="semibold" color="secondaryText">{`${factor}×`}</Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  team: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs },
+});

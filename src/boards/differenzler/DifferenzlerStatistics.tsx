@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { calculateAverage, type ParticipantStatistics } from '../../domain/statistics';
+import { useTranslator } from '../../translations/translator';
+import type { StatisticsProps } from '../shared/boardDefinition';
+import { AverageValueCard, GamesWonCard, MetricCard } from '../shared/MetricCard';
+
+export function DifferenzlerStatistics({ statistics, scoreChart }: StatisticsProps): ReactNode {
+  const { t } = useTranslator();
+
+  function describeTendency({
+    announcementErrorSum,
+    dealCount,
+  }: ParticipantStatistics): string | null {
+    if (dealCount === 0) return null;
+    if (announcementErrorSum === 0) return t('differenzler.balanced');
+    return t(announcementErrorSum > 0 ? 'differenzler.tooHigh' : 'differenzler.tooLow');
+  }
+
+  return (
+    <>
+      <GamesWonCard statistics={statistics} />
+      {scoreChart}
+      <AverageValueCard title={t('differenzler.averagePenalty')} statistics={statistics} />
+      <MetricCard
+        title={t('differenzler.exactHits')}
+        statistics={statistics}
+        getValue={({ exactHitCount }) => exactHitCount}
+      />
+      <MetricCard
+        title={t('differenzler.tendency')}
+        statistics={statistics}
+        getValue={({ announcementErrorSum, dealCount }) =>
+          calculateAverage(Math.abs(announcementErrorSum), dealCount)
+        }
+        getNote={describeTendency}
+      />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { useCallback, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Column, Row } from '../../components/Stack';
+import type { Entry } from '../../domain/entities';
+import type { MolotowSettings } from '../../domain/rules/molotow';
+import { useTranslator } from '../../translations/translator';
+import type { BoardProps } from '../shared/boardDefinition';
+import { useBoardCommands } from '../shared/useBoardCommands';
+import { RoundButton } from '../table/RoundButton';
+import { TableScores } from '../table/TableScores';
+import { MeldModal } from './MeldModal';
+
+export function MolotowScores({ board }: BoardProps<MolotowSettings>): ReactNode {
+  const { openBoardDialog } = useBoardCommands();
+  const editMeldCell = useCallback(
+    (entry: Entry | undefined) => openBoardDialog(<MeldModal editedEntry={entry} />),
+    [openBoardDialog],
+  );
+  return <TableScores board={board} onEditOtherCell={editMeldCell} />;
+}
+
+export function MolotowActions({ board }: BoardProps<MolotowSettings>): ReactNode {
+  const { t } = useTranslator();
+  const { openEntryDialog } = useBoardCommands();
+  return (
+    <Row gap="sm">
+      <Column fill>
+        <Button
+          variant="secondary"
+          label={t('board.meld')}
+          icon="cards-playing-outline"
+          onPress={() => openEntryDialog(<MeldModal />)}
+        />
+      </Column>
+      <Column fill>
+        <RoundButton board={board} />
+      </Column>
+    </Row>
+  );
+}

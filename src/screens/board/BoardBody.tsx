@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { getBoardDefinition } from '../../boards/registry';
+import type { BoardProps } from '../../boards/shared/boardDefinition';
+import { useBoardCommands } from '../../boards/shared/useBoardCommands';
+import { DealerBar } from '../../components/DealerBar';
+import { LastEntryBar } from '../../components/LastEntryBar';
+import { RotatedView } from '../../components/motion';
+import { Column } from '../../components/Stack';
+import { FIXED_LAYOUT_FONT_SCALE_LIMIT, FontScaleLimitContext } from '../../components/Text';
+import { useWindowLayout } from '../../components/useLayout';
+import { getCurrentDealer, listPlayers } from '../../domain/dealer';
+import { setDealer } from '../../domain/gameCommands';
+import { listHistoryItems } from '../../domain/history';
+import { DealerModal } from '../../modals/DealerModal';
+import { spacing } from '../../theme';
+import { useTranslator } from '../../translations/translator';
+import { OutcomeBanner } from './OutcomeBanner';
+
+const SIDE_PANE_WIDTHS = { phone: 248, tablet: 320 };
+
+/** The parts that all boards share, around the board type's own. */
+export function BoardBody({ board }: BoardProps): ReactNode {
+  const { t } = useTranslator();
+  const { isLandscape, isTablet } = useWindowLayout();
+  const { runCommand, openBoardDialog, confirmUndo } = useBoardCommands();
+  const { boardType, preferences } = board.profile;
+  const definition = getBoardDefinition(boardType);
+  const lastItem = listHistoryItems(board, boardType).at(-1);
+  const lastText = lastItem ? definition.describeEntry(lastItem, board, t).summary : '';
+
+  function openDealerDialog(): void {
+    openBoardDialog(
+      <DealerModal
+        players={listPlayers(board)}
+        dealerSeat={board.dealer.currentDealerSeat}
+        onSelect={(seat) => runCommand(setDealer(seat))}
+      />,
+    );
+  }
+
+  const status = (
+    <>
+      <DealerBar
+        dealerName={getCurrentDealer(board).name}
+        progressText={definition.describeProgress(board, t)}
+        onPressDealer={openDealerDialog}
+      />
+      <OutcomeBanner board={board} />
+    </>
+  );
+  const controls = (
+    <Column gap="sm">
+      {definition.Controls && <definition.Controls board={board} />}
+      <LastEntryBar
+        lastEntry={
+          lastItem ? { text: lastText, onUndo: () => confirmUndo(lastItem.id, lastText) } : null
+        }
+      />
+      {definition.Actions && <definition.Actions board={board} />}
+    </Column>
+  );
+  const sidePaneWidth = definition.controlsWidth ?? SIDE_PANE_WIDTHS[isTablet ? 'tablet' : 'phone'];
+
+  return (
+    <FontScaleLimitContext value={FIXED_LAYOUT_FONT_SCALE_LIMIT}>
+      <RotatedView
+        isRotated={preferences.isBoardRotated}
+        testID="board-rotation"
+        style={[styles.body, isLandscape && styles.landscapeBody]}
+      >
+        {!isLandscape && status}
+        <Column fill>
+          <definition.Scores board={board} />
+        </Column>
+        {isLandscape ? (
+          <ScrollView
+            bounces={false}
+            style={{ flexGrow: 0, width: sidePaneWidth }}
+            contentContainerStyle={styles.sidePane}
+          >
+            <Column gap="sm">{status}</Column>
+            {controls}
+          </ScrollView>
+        ) : (
+          controls
+        )}
+      </RotatedView>
+    </FontScaleLimitContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  landscapeBody: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm },
+  sidePane: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm },
+});
