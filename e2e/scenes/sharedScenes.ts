@@ -1,0 +1,65 @@
+import type { AppDriver } from '../support/appDriver';
+import { createScene, EDGE, EMPTY, SAMPLE, scrollToText } from './scene';
+
+async function openProfileMenu(app: AppDriver) {
+  await app.openProfileList('schieber');
+  await app.pressButton('profiles.menu', { name: 'Friday' });
+}
+
+async function importFile(app: AppDriver, file) {
+  await app.pressButton('settings.title');
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton('backup.import');
+  await (await fileChooser).setFiles(file);
+  await app.page.getByRole('dialog').getByRole('button').last().waitFor();
+}
+
+export const SHARED_SCENES = [
+  createScene('home-empty', EMPTY),
+  createScene('home', SAMPLE),
+  createScene('database-failed', 'fault=open'),
+  createScene('settings', SAMPLE, (app) => app.pressButton('settings.title')),
+  createScene('settings-about', SAMPLE, async (app) => {
+    await app.pressButton('settings.title');
+    await scrollToText(app, app.t('settings.about'));
+  }),
+  createScene('import-preview', SAMPLE, (app) => importFile(app, 'test/fixtures/backup-v1.json')),
+  createScene('import-refused', SAMPLE, (app) => importFile(app, 'package.json')),
+  createScene('profiles-empty', EMPTY, (app) => app.openProfileList('molotow')),
+  createScene('profiles', SAMPLE, (app) => app.openProfileList('schieber')),
+  createScene('profiles-long-names', EDGE, (app) => app.openProfileList('molotow')),
+  createScene('profile-menu', SAMPLE, openProfileMenu),
+  createScene('profile-name-taken', SAMPLE, async (app) => {
+    await openProfileMenu(app);
+    await app.pressButton('profiles.rename');
+    await app.page.getByRole('textbox').fill('family');
+    await app.pressButton('common.save');
+  }),
+  createScene('profile-delete', SAMPLE, async (app) => {
+    await openProfileMenu(app);
+    await app.pressButton('common.delete');
+  }),
+  createScene('setup-new', EMPTY, (app) => app.openNewSetup('schieber')),
+  createScene('setup-invalid', EMPTY, async (app) => {
+    await app.openNewSetup('schieber');
+    await app.choose(app.t('common.other'));
+    await app.page.getByRole('textbox').last().fill('12abc');
+    await app.pressButton('common.save');
+  }),
+  createScene('setup-discard', EMPTY, async (app) => {
+    await app.openNewSetup('points');
+    await app.pressButton('setup.addPlayer');
+    await app.pressButton('common.back');
+  }),
+  ...(['molotow', 'differenzler', 'points'] as const).map((boardType) =>
+    createScene(`${boardType}-setup`, EMPTY, async (app) => {
+      await app.openNewSetup(boardType);
+      await scrollToText(app, app.t('setup.addPlayer'));
+    }),
+  ),
+  createScene('coiffeur-setup', EMPTY, async (app) => {
+    await app.openNewSetup('coiffeur');
+    await app.getControl('checkbox', app.t('coiffeur.types.roses.name')).click();
+    await scrollToText(app, app.t('coiffeur.roundsHint'));
+  }),
+];

@@ -1,0 +1,76 @@
+import type { Page } from '@playwright/test';
+import type { BoardType } from '../../src/domain/entities';
+import {
+  createTranslator,
+  type Language,
+  type TranslationKey,
+} from '../../src/translations/translator';
+
+const LAUNCH_TIMEOUT_MS = 120_000;
+
+/** Operates the preview by role and label, in any language. */
+export function createAppDriver(page: Page, language: Language = 'en') {
+  const { t } = createTranslator(language);
+  const getControl = (role, name: string) => page.getByRole(role, { name, exact: true });
+  /** The topmost dialog, or the page when none is open. */
+  const getScope = async () =>
+    (await page.getByRole('dialog').count()) > 0 ? page.getByRole('dialog') : page;
+
+  const driver = {
+    page,
+    t,
+    getControl,
+    getButton: (key: TranslationKey, values?) => getControl('button', t(key, values)),
+    getCard: (title: string) =>
+      page.getByRole('button', { name: new RegExp(`^${title.replace(/[()]/g, '\\$&')}, `) }),
+
+    /** `query` selects the database: '' is the one without sample data. */
+    async launch(query = '') {
+      await page.goto(`/?${query}`);
+      await page.getByRole('heading').nth(0).waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+    },
+    async pressButton(key: TranslationKey, values?) {
+      await driver.getButton(key, values).click();
+    },
+    async pressTestId(testId: string) {
+      await (await getScope()).getByTestId(testId).click();
+    },
+    async choose(label: string, groupLabel?: string) {
+      const scope = groupLabel ? getControl('radiogroup', groupLabel) : page;
+      await scope.getByRole('radio', { name: label, exact: true }).click();
+    },
+    async typeNumber(value: number) {
+      for (const digit of String(value)) await page.getByTestId(`key-${digit}`).click();
+    },
+    /** Types `values` into consecutive fields of the round form. */
+    async typeRound(values: number[]) {
+      for (const [index, value] of values.entries()) {
+        if (index > 0) await driver.pressButton('keypad.next');
+        await driver.typeNumber(value);
+      }
+    },
+    async openProfileList(boardType: BoardType) {
+      await driver.pressButton(`boards.${boardType}.name`);
+      await driver.getButton('profiles.create').waitFor();
+    },
+    async openBoard(boardType: BoardType, profileName: string) {
+      await driver.openProfileList(boardType);
+      await driver.getCard(profileName).click();
+      await page.getByTestId('dealer-name').waitFor();
+    },
+    async openNewSetup(boardType: BoardType, profileName?: string) {
+      await driver.openProfileList(boardType);
+      await driver.pressButton('profiles.create');
+      if (profileName) await getControl('textbox', t('profiles.name')).fill(profileName);
+      await driver.pressButton('profiles.next');
+      await driver.getButton('common.save').waitFor();
+    },
+    async pressMenuItem(key: TranslationKey) {
+      await driver.pressButton('common.menu');
+      await driver.pressButton(key);
+    },
+  };
+  return driver;
+}
+
+export type AppDriver = ReturnType<typeof createAppDriver>;
