@@ -6,6 +6,12 @@ async function openProfileMenu(app: AppDriver) {
   await app.pressButton('profiles.menu', { name: 'Friday' });
 }
 
+async function createProfile(app: AppDriver, boardType) {
+  await app.openNewSetup(boardType);
+  await app.pressButton('common.save');
+  await app.page.getByTestId('dealer-name').waitFor();
+}
+
 async function importFile(app: AppDriver, file) {
   await app.pressButton('settings.title');
   const fileChooser = app.page.waitForEvent('filechooser');
@@ -19,10 +25,7 @@ export const SHARED_SCENES = [
   createScene('home', SAMPLE),
   createScene('database-failed', 'fault=open'),
   createScene('settings', SAMPLE, (app) => app.pressButton('settings.title')),
-  createScene('settings-about', SAMPLE, async (app) => {
-    await app.pressButton('settings.title');
-    await scrollToText(app, app.t('settings.about'));
-  }),
+
   createScene('import-preview', SAMPLE, (app) => importFile(app, 'test/fixtures/backup-v1.json')),
   createScene('import-refused', SAMPLE, (app) => importFile(app, 'package.json')),
   createScene('profiles-empty', EMPTY, (app) => app.openProfileList('molotow')),
@@ -57,9 +60,24 @@ export const SHARED_SCENES = [
       await scrollToText(app, app.t('setup.addPlayer'));
     }),
   ),
+  createScene('coiffeur-setup-teams', EMPTY, async (app) => {
+    await app.openNewSetup('coiffeur');
+    await app.choose('3', app.t('setup.teamCount'));
+  }),
   createScene('coiffeur-setup', EMPTY, async (app) => {
     await app.openNewSetup('coiffeur');
     await app.getControl('checkbox', app.t('coiffeur.types.roses.name')).click();
     await scrollToText(app, app.t('coiffeur.roundsHint'));
+  }),
+  // These scenes add profiles, so they follow the ones that need an empty database.
+  createScene('schieber-empty', EMPTY, (app) => createProfile(app, 'schieber')),
+  createScene('points-empty', EMPTY, (app) => createProfile(app, 'points')),
+  createScene('history-empty', EMPTY, async (app) => {
+    await createProfile(app, 'points');
+    await app.pressMenuItem('history.title');
+  }),
+  createScene('statistics-empty', EMPTY, async (app) => {
+    await createProfile(app, 'points');
+    await app.pressMenuItem('statistics.title');
   }),
 ];

@@ -82,7 +82,7 @@ const SCHIEBER_SCENES = [
   createBoardSceneFactory(EDGE, 'schieber', 'Both over target')('undecided'),
   createLongNamesScene('long-names'),
   createLongNamesScene('long-names-round', (app) => typeSchieberRound(app, 88)),
-  createLongNamesScene('past-games-empty', (app) => app.pressMenuItem('pastGames.title')),
+  createLargeTargetScene('past-games-empty', (app) => app.pressMenuItem('pastGames.title')),
   createLargeTargetScene('largest-target'),
   createLargeTargetScene('large-tally', (app) => app.pressMenuItem('backSide.title')),
 ];

@@ -39,6 +39,7 @@ export function FittedNumber({
       <Text
         testID={testID}
         weight="extrabold"
+        isNumeric
         align={align}
         allowFontScaling={false}
         numberOfLines={1}

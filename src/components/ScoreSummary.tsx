@@ -31,7 +31,7 @@ export function ScoreSummary({ record, boardType }: ScoreSummaryProps): ReactNod
   const theme = useTheme();
   const { columns, settings, status } = record.game;
   const totals = calculateTotals(record);
-  const target = getBoardRules(boardType).getTarget?.(settings) ?? null;
+  const fullBarTotal = getBoardRules(boardType).getTarget?.(settings) ?? Math.max(1, ...totals);
   const isFinished = status === 'finished';
   const markedIndexes = isFinished
     ? findWinnerIndexes(record, boardType)
@@ -49,7 +49,7 @@ export function ScoreSummary({ record, boardType }: ScoreSummaryProps): ReactNod
                 {column.name}
               </Text>
               {status !== 'abandoned' && markedIndexes.includes(columnIndex) && (
-                <Icon name={isFinished ? 'trophy' : 'crown'} size={14} color="warning" />
+                <Icon name={isFinished ? 'trophy' : 'crown'} size={14} color="leader" />
               )}
             </Row>
             <FittedNumber
@@ -59,7 +59,7 @@ export function ScoreSummary({ record, boardType }: ScoreSummaryProps): ReactNod
               align="left"
             />
             <ProgressBar
-              fraction={target === null ? 1 : total / target}
+              fraction={total / fullBarTotal}
               color={getParticipantColors(theme, columnIndex).text}
             />
           </Column>

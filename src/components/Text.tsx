@@ -17,6 +17,8 @@ interface TextProps extends NativeTextProps {
   variant?: keyof typeof textVariants;
   weight?: keyof typeof fontFamilies;
   color?: ColorRole;
+  /** Gives all digits one width. It also widens hyphens, so it is not for names. */
+  isNumeric?: boolean;
   /** A fixed alignment keeps right-to-left names in line with the rest of the layout. */
   align?: 'left' | 'center' | 'right';
 }
@@ -26,6 +28,7 @@ export function Text({
   weight,
   color = 'text',
   align = 'left',
+  isNumeric,
   style,
   ...props
 }: TextProps): ReactNode {
@@ -35,7 +38,7 @@ export function Text({
       maxFontSizeMultiplier={useContext(FontScaleLimitContext)}
       style={[
         textVariants[variant],
-        TABULAR_DIGITS,
+        isNumeric && TABULAR_DIGITS,
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
         style,

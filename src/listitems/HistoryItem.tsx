@@ -62,7 +62,7 @@ export function HistoryItem({
                 {detail}
               </Text>
             )}
-            <Text variant="heading" align="right" style={styles.value}>
+            <Text variant="heading" isNumeric align="right" style={styles.value}>
               {value}
             </Text>
           </Row>

@@ -32,7 +32,7 @@ function TallySlate({ strokeCount }: { strokeCount: number }): ReactNode {
       onLayout={handleLayout}
     >
       {strokeCount === 0 && (
-        <Text variant="small" color="onFillSecondary" align="center">
+        <Text variant="small" color="onFillSecondary" align="center" style={styles.hint}>
           {t('backSide.empty')}
         </Text>
       )}
@@ -98,6 +98,7 @@ export function TallyCard({ columnIndex, name, strokeCount, onAdjust }: TallyCar
 const useStyles = createStylesHook((colors) => ({
   header: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   name: { flex: 1 },
+  hint: { paddingHorizontal: spacing.md },
   body: { padding: spacing.sm },
   slate: { justifyContent: 'center', borderRadius: radii.button, backgroundColor: colors.slate },
   button: {

@@ -31,14 +31,15 @@ export function CoiffeurFooter({ board }: BoardProps<CoiffeurSettings>): ReactNo
       <GridRow
         label={<Text variant="label">{t('coiffeur.total')}</Text>}
         cells={outlooks.map(({ total }, columnIndex) => (
-          <FittedNumber
-            key={columnIndex}
-            testID={`total-${columnIndex}`}
-            text={String(total)}
-            reservedLength={reservedLength}
-            maxFontSize={isTablet ? 52 : phoneFontSize}
-            color={getParticipantColors(theme, columnIndex).text}
-          />
+          <Column key={columnIndex} style={styles.total}>
+            <FittedNumber
+              testID={`total-${columnIndex}`}
+              text={String(total)}
+              reservedLength={reservedLength}
+              maxFontSize={isTablet ? 52 : phoneFontSize}
+              color={getParticipantColors(theme, columnIndex).text}
+            />
+          </Column>
         ))}
       />
       <GridRow
@@ -61,11 +62,7 @@ export function CoiffeurFooter({ board }: BoardProps<CoiffeurSettings>): ReactNo
         ))}
       />
       <Row gap="xs" style={styles.lead}>
-        <Icon
-          name={lead ? 'crown' : 'equal'}
-          size={16}
-          color={lead ? 'warning' : 'secondaryText'}
-        />
+        <Icon name={lead ? 'crown' : 'equal'} size={16} color={lead ? 'leader' : 'secondaryText'} />
         <Text variant="small" weight="semibold" numberOfLines={2} style={styles.leadText}>
           {lead
             ? t('coiffeur.margin', {
@@ -85,6 +82,7 @@ export function CoiffeurFooter({ board }: BoardProps<CoiffeurSettings>): ReactNo
 
 const styles = StyleSheet.create({
   footer: { paddingVertical: spacing.xs },
+  total: { paddingHorizontal: 3 },
   lead: { minHeight: 26, paddingHorizontal: spacing.sm },
   leadText: { flex: 1 },
 });

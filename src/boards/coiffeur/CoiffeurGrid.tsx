@@ -45,7 +45,7 @@ function Cell({ position, entry, ...props }: CellProps): ReactNode {
   const product = describeProduct(entry, t);
   return (
     <Touchable label={`${position}, ${product} = ${entry.value}`} style={styles.cell} {...props}>
-      <Text variant={isTablet ? 'title' : 'heading'} align="center" numberOfLines={1}>
+      <Text variant={isTablet ? 'title' : 'heading'} isNumeric align="center" numberOfLines={1}>
         {entry.value}
       </Text>
       <Text
@@ -117,7 +117,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: colors.accent,
+    borderColor: colors.openCellBorder,
     borderRadius: radii.field,
   },
 }));

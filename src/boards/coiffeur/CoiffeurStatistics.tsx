@@ -80,8 +80,8 @@ export function CoiffeurStatistics(props: StatisticsProps<CoiffeurSettings>): Re
         board.game.columns.map(({ participantId }, columnIndex) => (
           <OutlookCard key={participantId} board={board} columnIndex={columnIndex} />
         ))}
-      <GamesWonCard statistics={statistics} />
       {scoreChart}
+      <GamesWonCard statistics={statistics} />
       <GameTypeTable {...props} />
     </>
   );

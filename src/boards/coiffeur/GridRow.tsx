@@ -24,10 +24,10 @@ export function GridRow({ label, cells, style }: GridRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   label: {
-    width: '38%',
+    width: '36%',
     justifyContent: 'center',
     paddingLeft: spacing.sm,
-    paddingRight: spacing.xs,
+    paddingRight: 2,
   },
   cell: { justifyContent: 'center' },
 });

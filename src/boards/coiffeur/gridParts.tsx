@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { FittedName } from '../../components/FittedName';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useWindowLayout } from '../../components/useLayout';
 import { getParticipantColors, useTheme } from '../../components/useTheme';
 import type { GameTypeId } from '../../domain/rules/coiffeurSettings';
-import { spacing } from '../../theme';
 import { GameTypeIcon } from './GameTypeIcon';
 import { GridRow } from './GridRow';
 
 export function TeamHeaderRow({ names }: { names: string[] }): ReactNode {
   const theme = useTheme();
   const { isTablet, isShort } = useWindowLayout();
-  const phoneVariant = names.length > 2 ? 'caption' : 'label';
+  const phoneVariant =
+    names.length > 2 || names.some((name) => name.length > 10) ? 'caption' : 'label';
   return (
     <GridRow
       style={{ minHeight: isShort ? 32 : 44 }}
@@ -21,15 +22,12 @@ export function TeamHeaderRow({ names }: { names: string[] }): ReactNode {
           key={columnIndex}
           style={[styles.team, { backgroundColor: getParticipantColors(theme, columnIndex).fill }]}
         >
-          <Text
+          <FittedName
+            name={name}
             variant={isTablet ? 'heading' : phoneVariant}
             weight="bold"
             color="onFill"
-            align="center"
-            numberOfLines={2}
-          >
-            {name}
-          </Text>
+          />
         </Column>
       ))}
     />
@@ -45,7 +43,7 @@ interface GameTypeLabelProps {
 export function GameTypeLabel({ id, name, factor }: GameTypeLabelProps): ReactNode {
   const { isTablet } = useWindowLayout();
   return (
-    <Row gap="sm">
+    <Row style={styles.label}>
       <GameTypeIcon id={id} />
       <Column fill>
         <Text
@@ -66,5 +64,6 @@ export function GameTypeLabel({ id, name, factor }: GameTypeLabelProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  team: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs },
+  label: { gap: 6 },
+  team: { flexGrow: 1, justifyContent: 'center', padding: 2 },
 });

@@ -18,8 +18,8 @@ export function DifferenzlerStatistics({ statistics, scoreChart }: StatisticsPro
 
   return (
     <>
-      <GamesWonCard statistics={statistics} />
       {scoreChart}
+      <GamesWonCard statistics={statistics} />
       <AverageValueCard title={t('differenzler.averagePenalty')} statistics={statistics} />
       <MetricCard
         title={t('differenzler.exactHits')}

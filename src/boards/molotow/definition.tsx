@@ -34,8 +34,8 @@ function MolotowStatistics({ statistics, scoreChart }: StatisticsProps): ReactNo
   const { t } = useTranslator();
   return (
     <>
-      <GamesWonCard statistics={statistics} />
       {scoreChart}
+      <GamesWonCard statistics={statistics} />
       <AverageValueCard title={t('statistics.average')} statistics={statistics} />
       <MetricCard
         title={t('statistics.melds')}

@@ -50,8 +50,8 @@ function PointsStatistics({ statistics, scoreChart }: StatisticsProps): ReactNod
   const { t } = useTranslator();
   return (
     <>
-      <GamesWonCard statistics={statistics} />
       {scoreChart}
+      <GamesWonCard statistics={statistics} />
       <AverageValueCard title={t('statistics.average')} statistics={statistics} />
       <MetricCard
         title={t('points.bestRound')}

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { getLongestLength } from '../../components/FittedNumber';
 import { getItemAt } from '../../domain/arrays';
 import type { BoardState } from '../../domain/entities';
-import { findLeaderIndexes } from '../../domain/outcome';
+import { findLeaderIndexes, findWinnerIndexes, getEntryBlocker } from '../../domain/outcome';
 import { updatePreferences } from '../../domain/preferences';
 import { addQuickPoints, type SchieberSettings } from '../../domain/rules/schieber';
 import { calculateTotals } from '../../domain/totals';
@@ -28,8 +28,9 @@ export function SchieberScores({ board }: BoardProps<SchieberSettings>): ReactNo
   const { runCommand } = useBoardCommands();
   const openRoundDialog = useOpenRoundDialog(board);
   const totals = calculateTotals(board);
-  // The first team at the target wins, so a finished game's higher total may be the loser's.
-  const leaderIndexes = board.game.status === 'active' ? findLeaderIndexes(board, 'schieber') : [];
+  // Once the target is reached the higher total decides nothing, so only a winner is marked.
+  const findMarkedIndexes = getEntryBlocker(board) === null ? findLeaderIndexes : findWinnerIndexes;
+  const leaderIndexes = findMarkedIndexes(board, board.profile.boardType);
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.columns}>
       {board.game.columns.map((column, columnIndex) => (

@@ -131,4 +131,4 @@ export function SchieberRoundModal({
   );
 }
 
-const styles = StyleSheet.create({ pencil: { position: 'absolute', top: -2, right: -2 } });
+const styles = StyleSheet.create({ pencil: { position: 'absolute', top: 0, right: 0 } });

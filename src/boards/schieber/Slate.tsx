@@ -34,7 +34,7 @@ function SlateDrawing({ total, width, height }: Size & { total: number }): React
       <Path
         d={`M${margin} ${topY}H${right}L${margin} ${bottomY}H${right}`}
         stroke={colors.slateLine}
-        strokeWidth={1.5}
+        strokeWidth={2}
         strokeLinejoin="round"
         fill="none"
       />

@@ -88,6 +88,7 @@ export function TeamColumn(props: TeamColumnProps): ReactNode {
   const colors = useParticipantColors(columnIndex);
   const { isTablet } = useWindowLayout();
   const phoneFontSize = useWindowDimensions().height < 700 ? 40 : 52;
+  const nameVariant = column.name.length > 14 ? 'small' : 'label';
   const remainingText =
     total >= target ? t('schieber.targetReached') : t('schieber.toGo', { points: target - total });
 
@@ -97,7 +98,8 @@ export function TeamColumn(props: TeamColumnProps): ReactNode {
         <Row gap="xs" style={styles.nameRow}>
           {isLeader && <Icon name="crown" size={16} color="onFill" />}
           <Text
-            variant={isTablet ? 'title' : 'label'}
+            variant={isTablet ? 'title' : nameVariant}
+            weight="bold"
             color="onFill"
             align="center"
             numberOfLines={1}
@@ -151,7 +153,7 @@ export function TeamColumn(props: TeamColumnProps): ReactNode {
 const styles = StyleSheet.create({
   column: { flex: 1 },
   header: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-  nameRow: { justifyContent: 'center' },
+  nameRow: { justifyContent: 'center', minHeight: 21 },
   name: { flexShrink: 1 },
   body: { flexGrow: 1, padding: 6, paddingTop: spacing.xs },
   score: { flexGrow: 1 },

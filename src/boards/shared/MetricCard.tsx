@@ -45,7 +45,7 @@ export function MetricCard({ title, statistics, getValue, getNote }: MetricCardP
                     {note}
                   </Text>
                 )}
-                <Text variant="heading" align="right">
+                <Text variant="heading" isNumeric align="right">
                   {formatAverage(getValue(participant))}
                 </Text>
               </Row>

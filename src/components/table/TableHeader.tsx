@@ -3,6 +3,7 @@ import { abbreviateName } from '../../domain/names';
 import { spacing } from '../../theme';
 import { useTranslator } from '../../translations/translator';
 import { FittedNumber, getLongestLength } from '../FittedNumber';
+import { FittedName } from '../FittedName';
 import { Icon } from '../Icon';
 import { balanceColumns, Column, Grid, Row } from '../Stack';
 import { Text } from '../Text';
@@ -39,26 +40,26 @@ function StandingCell({
   const styles = useStyles();
   const { isTablet } = useWindowLayout();
   const colors = useParticipantColors(columnIndex);
+  const nameVariant = name.length > 8 ? 'caption' : 'small';
   const label = [name, total, ...(isLeader ? [t('board.leader')] : [])].join(', ');
   return (
     <Column
       accessible
       role="group"
       aria-label={label}
-      style={[styles.standing, { borderTopColor: colors.fill }, isLeader && styles.leader]}
+      style={[styles.standing, isLeader && styles.leader]}
     >
-      <Row style={styles.nameRow}>
-        {isLeader && <Icon name="crown" size={14} color="warning" />}
-        <Text
-          variant={isTablet ? 'label' : 'caption'}
+      <Column align="center" style={[styles.band, { backgroundColor: colors.fill }]}>
+        {isLeader && <Icon name="crown" size={12} color="onFill" />}
+      </Column>
+      <Column style={styles.name}>
+        <FittedName
+          name={name}
+          variant={isTablet ? 'label' : nameVariant}
           weight="semibold"
-          align="center"
-          numberOfLines={2}
-          style={[styles.name, { color: colors.text }]}
-        >
-          {name}
-        </Text>
-      </Row>
+          style={{ color: colors.text }}
+        />
+      </Column>
       <FittedNumber
         testID={`total-${columnIndex}`}
         text={total}
@@ -134,9 +135,9 @@ export function TableHeader({ standings, isDense }: TableHeaderProps): ReactNode
 
 const useStyles = createStylesHook((colors) => ({
   header: { paddingLeft: ROW_LABEL_WIDTH, borderBottomWidth: 1, borderBottomColor: colors.border },
-  standing: { flexGrow: 1, borderTopWidth: 4, paddingHorizontal: 3, paddingVertical: spacing.xs },
+  standing: { flexGrow: 1, paddingHorizontal: 3, paddingBottom: 2 },
+  band: { height: 12, marginHorizontal: -3 },
   leader: { backgroundColor: colors.tint },
-  nameRow: { flexGrow: 1, justifyContent: 'center', gap: 2, minHeight: 20 },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.xs },
   abbreviation: { paddingVertical: 3 },
 }));

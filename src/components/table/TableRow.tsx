@@ -37,7 +37,7 @@ export interface TableRowProps {
   onEditCell: (entry: Entry | undefined, columnIndex: number) => void;
 }
 
-const VALUE_VARIANTS = { dense: 'small', regular: 'heading', large: 'title' } as const;
+const VALUE_VARIANTS = { dense: 'label', regular: 'heading', large: 'title' } as const;
 
 interface TableCellProps extends Pick<TableRowProps, 'size'> {
   cell: TableCellModel;
@@ -63,7 +63,8 @@ function TableCell({ cell, size, testID, onEdit }: TableCellProps): ReactNode {
         style={[styles.cell, size === 'large' && styles.largeCell]}
       >
         <Text
-          variant={VALUE_VARIANTS[size]}
+          variant={size === 'dense' && cell.text.length > 3 ? 'small' : VALUE_VARIANTS[size]}
+          isNumeric
           weight="semibold"
           align="center"
           numberOfLines={1}
@@ -142,12 +143,12 @@ export const TableRow = memo(
 );
 
 const useStyles = createStylesHook((colors) => ({
-  row: { borderBottomWidth: 1, borderBottomColor: colors.key },
+  row: { borderBottomWidth: 1, borderBottomColor: colors.border },
   tintedRow: { backgroundColor: colors.warningTint },
   flaggedRow: { backgroundColor: colors.dangerTint },
   label: { width: ROW_LABEL_WIDTH },
-  denseLabel: { paddingHorizontal: spacing.xs, marginBottom: -spacing.sm },
-  cell: { minWidth: 0, paddingVertical: spacing.xs },
+  denseLabel: { paddingHorizontal: spacing.xs, paddingTop: 2, marginBottom: -spacing.sm },
+  cell: { minWidth: 0, paddingVertical: spacing.xs + 2, paddingHorizontal: 1 },
   largeCell: { minHeight: 60 },
   warning: { justifyContent: 'center', paddingBottom: spacing.xs },
 }));
