@@ -19,7 +19,11 @@ export function createAppDriver(page: Page, language: Language = 'en') {
   const driver = {
     page,
     t,
+    totals: page.getByTestId(/^total-\d$/),
+    dealerName: page.getByTestId('dealer-name'),
+    winnerBanner: page.getByTestId('winner-banner'),
     getControl,
+    getSeatField: (number: number) => getControl('textbox', t('setup.playerName', { number })),
     getButton: (key: TranslationKey, values?) => getControl('button', t(key, values)),
     getCard: (title: string) =>
       page.getByRole('button', { name: new RegExp(`^${title.replace(/[()]/g, '\\$&')}, `) }),
@@ -49,6 +53,31 @@ export function createAppDriver(page: Page, language: Language = 'en') {
         await driver.typeNumber(value);
       }
     },
+    /** Presses a dialog's save button and waits until the dialog has closed. */
+    async saveDialog(key: TranslationKey = 'common.save') {
+      await driver.pressButton(key);
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+    },
+    /** Enters a round through the "Round" button. Schieber takes the first team's points only. */
+    async enterRound(values: number[]) {
+      await driver.pressButton('board.round');
+      await driver.typeRound(values);
+      await driver.saveDialog('board.saveRound');
+    },
+    async enterCustomSetting(labelKey: TranslationKey, value: number) {
+      const label = t(labelKey);
+      await driver.choose(t('common.other'), label);
+      await getControl('textbox', t('setup.customValue', { label })).fill(String(value));
+    },
+    async saveSetup() {
+      await driver.pressButton('common.save');
+      await driver.dealerName.waitFor();
+    },
+    /** Opens the board that was used last, from Home. */
+    async continueGame() {
+      await driver.getCard(t('home.continue')).click();
+      await driver.dealerName.waitFor();
+    },
     async openProfileList(boardType: BoardType) {
       await driver.pressButton(`boards.${boardType}.name`);
       await driver.getButton('profiles.create').waitFor();
@@ -56,7 +85,7 @@ export function createAppDriver(page: Page, language: Language = 'en') {
     async openBoard(boardType: BoardType, profileName: string) {
       await driver.openProfileList(boardType);
       await driver.getCard(profileName).click();
-      await page.getByTestId('dealer-name').waitFor();
+      await driver.dealerName.waitFor();
     },
     async openNewSetup(boardType: BoardType, profileName?: string) {
       await driver.openProfileList(boardType);
