@@ -70,6 +70,7 @@ const darkColors: Record<ColorRole, string> = {
   tint: '#172A4F',
   tintBorder: '#2F4C86',
   openCellBorder: '#4A6FB5',
+  onFillSecondary: '#EFF6FF',
   slate: '#060A14',
   danger: '#FCA5A5',
   dangerTint: '#3A1A20',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { radii, spacing } from '../theme';
+import { MIN_TARGET_SIZE, radii, spacing } from '../theme';
 import { Section } from './Card';
-import { Grid } from './Stack';
+import { Grid, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { createStylesHook } from './useTheme';
@@ -17,7 +17,8 @@ interface ChoiceGroupProps<Value> {
   choices: Choice<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
-  columnCount?: number;
+  /** 'auto' sizes the buttons by their labels and wraps them. */
+  columnCount?: number | 'auto';
   /** 'segmented' switches between views; 'buttons' sets a value. */
   variant?: 'buttons' | 'segmented';
 }
@@ -41,6 +42,42 @@ export function ChoiceGroup<Value>({
   const textColors = isSegmented
     ? ({ selected: 'text', unselected: 'secondaryText' } as const)
     : ({ selected: 'onFill', unselected: 'text' } as const);
+  const buttons = choices.map((choice, index) => {
+    const isSelected = choice.value === value;
+    return (
+      <Touchable
+        key={index}
+        role="radio"
+        aria-checked={isSelected}
+        label={choice.label}
+        testID={choice.testID}
+        onPress={() => onChange(choice.value)}
+        style={[
+          styles.choice,
+          styles[variant],
+          isSelected && styles[`${variant}Selected`],
+          columnCount === 'auto' && styles.autoChoice,
+        ]}
+      >
+        <Text
+          variant="label"
+          align="center"
+          numberOfLines={2}
+          color={isSelected ? textColors.selected : textColors.unselected}
+        >
+          {choice.label}
+        </Text>
+      </Touchable>
+    );
+  });
+
+  if (columnCount === 'auto') {
+    return (
+      <Row role="radiogroup" aria-label={label} gap="sm" align="stretch" style={styles.wrappingRow}>
+        {buttons}
+      </Row>
+    );
+  }
   return (
     <Grid
       role="radiogroup"
@@ -49,29 +86,7 @@ export function ChoiceGroup<Value>({
       gap={isSegmented || columnCount > 4 ? 'xs' : 'sm'}
       style={isSegmented && styles.track}
     >
-      {choices.map((choice, index) => {
-        const isSelected = choice.value === value;
-        return (
-          <Touchable
-            key={index}
-            role="radio"
-            aria-checked={isSelected}
-            label={choice.label}
-            testID={choice.testID}
-            onPress={() => onChange(choice.value)}
-            style={[styles.choice, styles[variant], isSelected && styles[`${variant}Selected`]]}
-          >
-            <Text
-              variant="label"
-              align="center"
-              numberOfLines={2}
-              color={isSelected ? textColors.selected : textColors.unselected}
-            >
-              {choice.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {buttons}
     </Grid>
   );
 }
@@ -91,6 +106,8 @@ export function ChoiceField<Value>({
 const useStyles = createStylesHook((colors) => ({
   track: { backgroundColor: colors.key, borderRadius: radii.card, padding: spacing.xs },
   choice: { flexGrow: 1, minWidth: 0, borderRadius: radii.button, borderWidth: 1, padding: 2 },
+  wrappingRow: { flexWrap: 'wrap' },
+  autoChoice: { minWidth: MIN_TARGET_SIZE, paddingHorizontal: spacing.sm },
   buttons: { backgroundColor: colors.surface, borderColor: colors.tintBorder },
   buttonsSelected: { backgroundColor: colors.accentFill, borderColor: colors.accentFill },
   segmented: { borderColor: colors.key },

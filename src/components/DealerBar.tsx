@@ -16,9 +16,10 @@ interface DealerBarProps {
 
 export function DealerBar({ dealerName, progressText, onPressDealer }: DealerBarProps): ReactNode {
   const { t } = useTranslator();
-  const variant = useWindowLayout().isTablet ? 'title' : 'label';
+  const { isTablet, isLandscape } = useWindowLayout();
+  const variant = isTablet ? 'title' : 'label';
   return (
-    <Row gap="sm" style={styles.bar}>
+    <Row style={[styles.bar, isLandscape ? styles.wrappingBar : styles.singleLineBar]}>
       <Touchable
         label={t('board.changeDealer', { name: dealerName })}
         onPress={onPressDealer}
@@ -35,10 +36,9 @@ export function DealerBar({ dealerName, progressText, onPressDealer }: DealerBar
         </Row>
       </Touchable>
       <Text
-        variant="small"
+        variant={isTablet ? 'body' : 'small'}
         color="secondaryText"
-        align="right"
-        numberOfLines={2}
+        numberOfLines={1}
         style={styles.progress}
       >
         {progressText}
@@ -48,11 +48,10 @@ export function DealerBar({ dealerName, progressText, onPressDealer }: DealerBar
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.xs,
-    marginBottom: -spacing.sm,
-  },
+  bar: { justifyContent: 'space-between', columnGap: spacing.sm, paddingHorizontal: spacing.xs },
+  // The 44-point button brings its own space, which replaces the parent's gap.
+  singleLineBar: { marginBottom: -spacing.sm },
+  wrappingBar: { flexWrap: 'wrap' },
   shrinking: { flexShrink: 1 },
-  progress: { maxWidth: '45%' },
+  progress: { flexShrink: 0 },
 });

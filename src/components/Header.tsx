@@ -54,7 +54,7 @@ export function Header({ title, subtitle, onBack, actions = [] }: HeaderProps): 
               {title}
             </Text>
             {subtitle !== undefined && (
-              <Text variant="caption" color="onFillSecondary" numberOfLines={1}>
+              <Text variant="caption" color="onFillSecondary" numberOfLines={2}>
                 {subtitle}
               </Text>
             )}

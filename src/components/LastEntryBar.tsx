@@ -31,6 +31,13 @@ export function LastEntryBar({ lastEntry }: LastEntryBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: MIN_TARGET_SIZE + 2, paddingLeft: spacing.md },
-  text: { flex: 1 },
+  // In a narrow pane the button wraps below the text.
+  bar: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
+    minHeight: MIN_TARGET_SIZE + 2,
+    paddingLeft: spacing.md,
+  },
+  text: { flexGrow: 1, flexBasis: 140, paddingVertical: spacing.xs },
 });

@@ -81,7 +81,7 @@ export function PointsField({
           align="center"
           numberOfLines={1}
         >
-          {caption || ' '}
+          {caption || '\u00A0'}
         </Text>
       )}
     </Touchable>

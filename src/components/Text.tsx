@@ -40,6 +40,8 @@ export function Text({
         textVariants[variant],
         isNumeric && TABULAR_DIGITS,
         { color: colors[color], textAlign: align },
+        // Native shrinking scales the font but not lineHeight, and then never finds a size that fits.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
         weight && { fontFamily: fontFamilies[weight] },
         style,
       ]}

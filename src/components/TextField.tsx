@@ -5,6 +5,7 @@ import { fontFamilies, MIN_TARGET_SIZE, radii, spacing } from '../theme';
 import { ColorDot } from './ColorDot';
 import { Column } from './Stack';
 import { FontScaleLimitContext, Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { createStylesHook, useTheme } from './useTheme';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -17,6 +18,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <Text variant="small" weight="semibold" color="danger" role="alert">
@@ -42,7 +44,7 @@ export function TextField({
           autoCorrect={false}
           autoComplete="off"
           selectTextOnFocus
-          disableFullscreenUI
+
           returnKeyType="done"
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={useContext(FontScaleLimitContext)}

@@ -4,6 +4,7 @@ import { radii, spacing } from '../theme';
 import { Icon } from './Icon';
 import { RotatedView, SlideInView } from './motion';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { createStylesHook } from './useTheme';
 
 interface ToastViewProps {
@@ -14,6 +15,7 @@ interface ToastViewProps {
 
 export function ToastView({ message, tone, isRotated }: ToastViewProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(message);
   const insets = useSafeAreaInsets();
   return (
     <RotatedView

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useCardStyles } from '../components/Card';
 import { ChalkStrokes } from '../components/ChalkStrokes';
@@ -18,9 +18,9 @@ const SLATE_MARGIN = spacing.lg;
 function TallySlate({ strokeCount }: { strokeCount: number }): ReactNode {
   const { t } = useTranslator();
   const styles = useStyles();
-  const { isTablet, isShort } = useWindowLayout();
+  const { isTablet } = useWindowLayout();
   const [size, handleLayout] = useElementSize();
-  const phoneHeight = isShort ? 96 : 140;
+  const phoneHeight = useWindowDimensions().height < 700 ? 96 : 170;
   const height = isTablet ? 220 : phoneHeight;
   const area = size && { width: size.width - 2 * SLATE_MARGIN, height: height - 2 * SLATE_MARGIN };
   return (

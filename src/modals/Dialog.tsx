@@ -6,6 +6,7 @@ import type { HeaderAction } from '../components/Header';
 import { RotatedView, SlideInView } from '../components/motion';
 import { Column, Row } from '../components/Stack';
 import { Text } from '../components/Text';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { useWindowLayout } from '../components/useLayout';
 import { createStylesHook } from '../components/useTheme';
 import { radii, spacing } from '../theme';
@@ -38,7 +39,9 @@ export function Dialog({
   const { isTablet, isLandscape, isShort } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const isSheet = !isTablet && !isLandscape;
-  const hasSideKeypad = isShort && keypad !== undefined;
+  // A short window has no room below the content for a keypad, or for the system keyboard.
+  const hasSidePane = isShort && (keypad !== undefined || dismissal === 'explicit');
+  useAnnouncement(title);
   const [topInset, bottomInset] = isRotated
     ? [insets.bottom, insets.top]
     : [insets.top, insets.bottom];
@@ -70,10 +73,10 @@ export function Dialog({
           style={[
             styles.panel,
             isSheet ? { paddingBottom: bottomInset + spacing.md } : styles.card,
-            hasSideKeypad && styles.wideCard,
+            hasSidePane && styles.wideCard,
           ]}
         >
-          <Column gap="sm" style={hasSideKeypad ? styles.pane : styles.shrinking}>
+          <Column gap="sm" style={hasSidePane ? styles.pane : styles.shrinking}>
             <Row style={styles.header}>
               <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
                 {title}
@@ -91,12 +94,12 @@ export function Dialog({
               contentContainerStyle={styles.content}
             >
               {children}
-              {!hasSideKeypad && keypad}
+              {!hasSidePane && keypad}
             </ScrollView>
-            {!hasSideKeypad && footerView}
+            {!hasSidePane && footerView}
           </Column>
-          {hasSideKeypad && (
-            <Column gap="sm" style={styles.keypadPane}>
+          {hasSidePane && (
+            <Column gap="sm" style={styles.sidePane}>
               {keypad}
               {footerView}
             </Column>
@@ -123,7 +126,7 @@ const useStyles = createStylesHook((colors) => ({
   card: { maxWidth: 460, borderRadius: radii.dialog },
   wideCard: { maxWidth: 720, flexDirection: 'row', gap: spacing.md },
   pane: { flex: 3 },
-  keypadPane: { flex: 2, justifyContent: 'flex-end', paddingTop: spacing.xs },
+  sidePane: { flex: 2, justifyContent: 'flex-end', paddingTop: spacing.xs },
   shrinking: { flexGrow: 0, flexShrink: 1 },
   header: { minHeight: 44, marginRight: -spacing.xs },
   title: { flex: 1, paddingLeft: spacing.xs },

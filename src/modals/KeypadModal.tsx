@@ -3,6 +3,7 @@ import { Button } from '../components/Button';
 import { Key, NumberKeypad, type FunctionKey } from '../components/NumberKeypad';
 import { Grid } from '../components/Stack';
 import { FIXED_LAYOUT_FONT_SCALE_LIMIT, FontScaleLimitContext, Text } from '../components/Text';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { Dialog, type DialogProps } from './Dialog';
 import type { DialogAction } from './dialogContext';
 import type { PointsForm } from './usePointsForm';
@@ -37,6 +38,7 @@ export function KeypadModal({
 }: KeypadModalProps): ReactNode {
   const { errorMessage } = form;
   const problem = errorMessage ?? warning;
+  useAnnouncement(problem);
   const problemColor = errorMessage === undefined ? 'warning' : 'danger';
   return (
     <FontScaleLimitContext value={FIXED_LAYOUT_FONT_SCALE_LIMIT}>
@@ -62,7 +64,7 @@ export function KeypadModal({
         <Text
           variant="small"
           align="center"
-          aria-live="polite"
+
           weight={problem === undefined ? 'regular' : 'bold'}
           color={problem === undefined ? 'secondaryText' : problemColor}
         >

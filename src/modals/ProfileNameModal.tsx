@@ -1,9 +1,9 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { Button } from '../components/Button';
 import { Section } from '../components/Card';
+import { createFormResolver } from '../components/formResolver';
 import { TextField } from '../components/TextField';
 import { isNameTaken, MAX_PROFILE_NAME_LENGTH, profileNameSchema } from '../domain/names';
 import { useTranslator } from '../translations/translator';
@@ -39,7 +39,7 @@ export function ProfileNameModal({
   });
   const { control, handleSubmit } = useForm({
     defaultValues: { name: initialName },
-    resolver: valibotResolver(schema),
+    resolver: createFormResolver(schema),
   });
   const { field, fieldState } = useController({ control, name: 'name' });
   const submitForm = handleSubmit(({ name }) => submitAction(() => onSubmit(name)));

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ToastView } from '../components/ToastView';
 import { DialogContext, type DialogControls } from '../modals/dialogContext';
@@ -22,6 +23,7 @@ function DialogLayer({
   isCovered: boolean;
 }): ReactNode {
   const { closeDialog, setDialogRotated } = useOverlayActions();
+  const insets = useSafeAreaInsets();
   const controls = useMemo<DialogControls>(
     () => ({
       isRotated,
@@ -33,6 +35,7 @@ function DialogLayer({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       aria-hidden={isCovered}
       style={StyleSheet.absoluteFill}
     >
@@ -62,7 +65,6 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toast, setToast]);

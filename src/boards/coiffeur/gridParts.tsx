@@ -42,17 +42,12 @@ interface GameTypeLabelProps {
 
 export function GameTypeLabel({ id, name, factor }: GameTypeLabelProps): ReactNode {
   const { isTablet } = useWindowLayout();
+  const phoneVariant = name.length > 8 ? 'small' : 'label';
   return (
     <Row style={styles.label}>
       <GameTypeIcon id={id} />
       <Column fill>
-        <Text
-          variant={isTablet ? 'heading' : 'label'}
-          weight="semibold"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.8}
-        >
+        <Text variant={isTablet ? 'heading' : phoneVariant} weight="semibold" numberOfLines={1}>
           {name}
         </Text>
         {factor !== undefined && (

@@ -49,7 +49,7 @@ export function DifferenzlerScores({ board }: BoardProps<DifferenzlerSettings>):
         entry,
         label,
         text: formatPendingAnnouncement(entry, settings),
-        detail: points === null ? undefined : '→ ?',
+        detail: points === null ? undefined : '→\u00A0?',
       };
     }
     const announced = findAnnouncement(entry)?.rawPoints ?? 0;

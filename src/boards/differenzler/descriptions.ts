@@ -10,7 +10,7 @@ export function formatPendingAnnouncement(
   return String(getVisiblePoints(announcement, settings) ?? '•••');
 }
 
-/** Returns "40 → 55", which in a narrow cell wraps before the arrow. */
+/** Returns "40 → 55". */
 export function formatResult(result: Entry, findAnnouncement: AnnouncementLookup): string {
-  return `${findAnnouncement(result)?.rawPoints} →\u00A0${result.rawPoints}`;
+  return `${findAnnouncement(result)?.rawPoints} → ${result.rawPoints}`;
 }

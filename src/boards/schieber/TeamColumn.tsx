@@ -88,7 +88,7 @@ export function TeamColumn(props: TeamColumnProps): ReactNode {
   const colors = useParticipantColors(columnIndex);
   const { isTablet } = useWindowLayout();
   const phoneFontSize = useWindowDimensions().height < 700 ? 40 : 52;
-  const nameVariant = column.name.length > 14 ? 'small' : 'label';
+  const nameVariant = column.name.length > 14 ? 'caption' : 'label';
   const remainingText =
     total >= target ? t('schieber.targetReached') : t('schieber.toGo', { points: target - total });
 
@@ -103,8 +103,7 @@ export function TeamColumn(props: TeamColumnProps): ReactNode {
             color="onFill"
             align="center"
             numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.8}
+
             style={styles.name}
           >
             {column.name}
@@ -152,7 +151,7 @@ export function TeamColumn(props: TeamColumnProps): ReactNode {
 
 const styles = StyleSheet.create({
   column: { flex: 1 },
-  header: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  header: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
   nameRow: { justifyContent: 'center', minHeight: 21 },
   name: { flexShrink: 1 },
   body: { flexGrow: 1, padding: 6, paddingTop: spacing.xs },

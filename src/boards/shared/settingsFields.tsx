@@ -6,7 +6,6 @@ import {
   type Choice,
 } from '../../components/ChoiceGroup';
 import { Section } from '../../components/Card';
-import { balanceColumns } from '../../components/Stack';
 import { IntegerField } from '../../components/TextField';
 import type { IntegerRange } from '../../domain/integers';
 import { DECK_POINTS } from '../../domain/rules/boardRules';
@@ -58,7 +57,7 @@ export function NumberSetting({
         choices={choices}
         value={isOther ? 'other' : value}
         onChange={handleChoice}
-        columnCount={balanceColumns(choices.length, 5)}
+        columnCount="auto"
       />
       {isOther && (
         <IntegerField

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { PointsField } from '../../components/PointsField';
 import { balanceColumns, Grid } from '../../components/Stack';
+import { useWindowLayout } from '../../components/useLayout';
 import { getItemAt } from '../../domain/arrays';
 import { countDeals } from '../../domain/entryGroups';
 import { addTableRound, getCellRange, type TableSettings } from '../../domain/rules/table';
@@ -28,6 +29,7 @@ export function TableRoundModal({
   const { t } = useTranslator();
   const board = useBoardState<TableSettings>();
   const { runCommand } = useBoardCommands();
+  const { isShort } = useWindowLayout();
   const { columns, settings } = board.game;
   const { pointsPerRound } = settings;
   const range = getCellRange(settings);
@@ -103,7 +105,11 @@ export function TableRoundModal({
         canSave ? () => runCommand(addTableRound(round.points.map((points) => points ?? 0))) : null
       }
     >
-      <Grid role="radiogroup" columnCount={balanceColumns(columns.length, 4)} gap="xs">
+      <Grid
+        role="radiogroup"
+        columnCount={balanceColumns(columns.length, isShort && columns.length <= 4 ? 2 : 4)}
+        gap="xs"
+      >
         {columns.map((_, columnIndex) => renderField(columnIndex))}
       </Grid>
     </KeypadModal>

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { useTranslator } from '../../translations/translator';
 import { useCardStyles } from '../Card';
+import { IconDisc } from '../Icon';
 import { Column } from '../Stack';
 import { Text } from '../Text';
 import { useElementSize, useWindowLayout } from '../useLayout';
@@ -46,7 +47,8 @@ export function RoundTable<Item extends { id: string }>({
       >
         <TableHeader standings={standings} isDense={isDense} />
         {items.length === 0 ? (
-          <Column fill style={styles.empty}>
+          <Column fill gap="sm" align="center" style={styles.empty}>
+            <IconDisc name="pencil-outline" size={56} />
             <Text color="secondaryText" align="center">
               {t('table.emptyHint')}
             </Text>

@@ -135,9 +135,9 @@ export function TableHeader({ standings, isDense }: TableHeaderProps): ReactNode
 
 const useStyles = createStylesHook((colors) => ({
   header: { paddingLeft: ROW_LABEL_WIDTH, borderBottomWidth: 1, borderBottomColor: colors.border },
-  standing: { flexGrow: 1, paddingHorizontal: 3, paddingBottom: 2 },
-  band: { height: 12, marginHorizontal: -3 },
+  standing: { flexGrow: 1, paddingHorizontal: 5, paddingBottom: 2 },
+  band: { height: 12, marginHorizontal: -5 },
   leader: { backgroundColor: colors.tint },
-  name: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.xs },
+  name: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.xs, marginHorizontal: -4 },
   abbreviation: { paddingVertical: 3 },
 }));

@@ -14,6 +14,7 @@ export const ROW_LABEL_WIDTH = 44;
 
 export interface TableCellModel {
   text: string;
+  /** A dense row breaks it into two lines at its first space. */
   detail?: string;
   isHighlighted?: boolean;
   label: string;
@@ -75,7 +76,7 @@ function TableCell({ cell, size, testID, onEdit }: TableCellProps): ReactNode {
         </Text>
         {cell.detail !== undefined && (
           <Text variant="caption" color="secondaryText" align="center">
-            {cell.detail}
+            {size === 'dense' ? cell.detail.replace(' ', '\n') : cell.detail}
           </Text>
         )}
       </Touchable>

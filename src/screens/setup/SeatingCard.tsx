@@ -91,7 +91,7 @@ export function SeatingCard({ boardType }: { boardType: BoardType }): ReactNode 
           />
         )}
         {!hasTeams && !(canAddPlayer && canRemovePlayer) && (
-          <Text variant="small" color="secondaryText" align="center" aria-live="polite">
+          <Text variant="small" color="secondaryText" align="center">
             {t(canAddPlayer ? 'setup.minPlayers' : 'setup.maxPlayers', { limit: players.length })}
           </Text>
         )}

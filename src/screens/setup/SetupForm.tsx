@@ -1,9 +1,9 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { getBoardDefinition } from '../../boards/registry';
 import { Button } from '../../components/Button';
+import { createFormResolver } from '../../components/formResolver';
 import { Notice } from '../../components/Pill';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import type { BoardType } from '../../domain/entities';
@@ -39,7 +39,7 @@ export function SetupForm({
   const form = useForm<ProfileSetup>({
     mode: 'onChange',
     defaultValues: initialSetup,
-    resolver: valibotResolver(createSetupSchema(boardType)),
+    resolver: createFormResolver(createSetupSchema(boardType)),
   });
   const { isDirty, isSubmitted, errors } = form.formState;
   const settings = useWatch({ control: form.control, name: 'settings' });
