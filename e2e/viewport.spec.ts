@@ -19,6 +19,11 @@ const LONG_NAMES = [
 
 /** Below 1, because an element at a fractional position loses a part of a pixel. */
 const FULLY_VISIBLE = { ratio: 0.99 };
+const MINIMUM_FONT_SIZE = 12;
+
+function getFontSize(locator) {
+  return locator.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
+}
 
 test.beforeEach(({ app }) => app.launch());
 
@@ -88,13 +93,16 @@ for (const viewport of [SMALL_PHONE, ABOVE_KEYBOARD]) {
       await expect(app.getButton('board.saveRound')).toBeInViewport(FULLY_VISIBLE);
     });
 
-    test('keeps every total in the viewport', async ({ app }) => {
+    test('keeps every total legible in the viewport', async ({ app }) => {
       await app.saveSetup();
 
       await app.enterRound([10, 11, 12, 13, 14, 15, 16]);
 
       await expect(app.totals).toHaveText(['10', '11', '12', '13', '14', '15', '16', '66']);
-      for (const total of await app.totals.all()) await expect(total).toBeInViewport(FULLY_VISIBLE);
+      for (const total of await app.totals.all()) {
+        await expect(total).toBeInViewport(FULLY_VISIBLE);
+        await expect.poll(() => getFontSize(total)).toBeGreaterThanOrEqual(MINIMUM_FONT_SIZE);
+      }
     });
   });
 }
