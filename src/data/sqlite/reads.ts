@@ -4,7 +4,6 @@ import type {
   BoardState,
   BoardType,
   DealerState,
-  Entry,
   Game,
   GameRecord,
   Participant,
@@ -17,6 +16,7 @@ import { getBoardRules } from '../../domain/rules/registry';
 import { UnreadableProfileError } from '../errors';
 import type { GamePageQuery } from '../repository';
 import type { SqlConnection } from './connection';
+import { ENTRIES_JSON_SQL, parseEntriesJson } from './entriesJson';
 
 /** SQLite returns booleans as 0 or 1. */
 type StoredRow<Entity> = {
@@ -29,6 +29,7 @@ type GameRow = StoredRow<Omit<Game, 'settings' | 'columns'>> & {
   boardType: BoardType;
   settingsJson: string;
   columnsJson: string;
+  entriesJson: string;
 };
 
 const PROFILE_HEADER_COLUMNS = 'id, boardType, name, createdAt, updatedAt';
@@ -103,61 +104,28 @@ function readTallies(connection: SqlConnection, profileId: string): Promise<Tall
   );
 }
 
-async function readGames(
-  connection: SqlConnection,
-  profileId: string,
-  { beforeNumber, limit }: GamePageQuery,
-): Promise<Game[]> {
-  const rows = await connection.getAllAsync<GameRow>(
-    `SELECT games.*, boardType FROM games JOIN profiles ON profiles.id = profileId
-     WHERE profileId = ? AND number < ? ORDER BY number DESC LIMIT ?`,
-    [profileId, beforeNumber, limit],
-  );
-  return rows.map(({ boardType, settingsJson, columnsJson, ...row }) => ({
-    ...row,
-    isManuallyFinished: row.isManuallyFinished === 1,
-    settings: parseStoredJson(profileId, settingsJson, getBoardRules(boardType).settingsSchema),
-    columns: parseStoredJson(profileId, columnsJson, columnsSchema),
-  }));
-}
-
-async function readEntries(
-  connection: SqlConnection,
-  gameIds: string[],
-  includesUndone = false,
-): Promise<Entry[]> {
-  const rows = await connection.getAllAsync<StoredRow<Entry>>(
-    `SELECT id, gameId, groupId, participantId, kind, rawPoints, multiplier, value, isMatch,
-            isHidden, gameTypeId, roundNo, createdAt, undone
-     FROM entries WHERE gameId IN (${gameIds.map(() => '?').join(', ')}) AND (undone = 0 OR ?)
-     ORDER BY sequence`,
-    [...gameIds, Number(includesUndone)],
-  );
-  return rows.map((row) => ({
-    ...row,
-    isMatch: row.isMatch === 1,
-    isHidden: row.isHidden === 1,
-    undone: row.undone === 1,
-  }));
-}
-
 export async function readGameRecords(
   connection: SqlConnection,
   profileId: string,
-  query: GamePageQuery,
+  { beforeNumber, limit, includesUndone = false }: GamePageQuery,
 ): Promise<GameRecord[]> {
-  const games = await readGames(connection, profileId, query);
-  const recordsById = new Map<string, GameRecord>(
-    games.map((game) => [game.id, { game, entries: [] }]),
+  const rows = await connection.getAllAsync<GameRow>(
+    `SELECT games.*, boardType,
+       (SELECT ${ENTRIES_JSON_SQL} FROM entries WHERE gameId = games.id AND (undone = 0 OR ?))
+         AS entriesJson
+     FROM games JOIN profiles ON profiles.id = profileId
+     WHERE profileId = ? AND number < ? ORDER BY number DESC LIMIT ?`,
+    [Number(includesUndone), profileId, beforeNumber, limit],
   );
-  for (const entry of await readEntries(
-    connection,
-    [...recordsById.keys()],
-    query.includesUndone,
-  )) {
-    recordsById.get(entry.gameId)?.entries.push(entry);
-  }
-  return [...recordsById.values()];
+  return rows.map(({ boardType, settingsJson, columnsJson, entriesJson, ...row }) => ({
+    game: {
+      ...row,
+      isManuallyFinished: row.isManuallyFinished === 1,
+      settings: parseStoredJson(profileId, settingsJson, getBoardRules(boardType).settingsSchema),
+      columns: parseStoredJson(profileId, columnsJson, columnsSchema),
+    },
+    entries: parseEntriesJson(entriesJson, row.id),
+  }));
 }
 
 export async function readBoard(connection: SqlConnection, profileId: string): Promise<BoardState> {
