@@ -36,7 +36,6 @@ export interface Statistics {
   participantsById: Map<string, ParticipantStatistics>;
   /** Rounds per multiplier; index 0 is 1×. */
   roundCountsByMultiplier: number[];
-  entryCount: number;
 }
 
 const EMPTY_DEALS: DealStatistics = { dealCount: 0, rawPointsSum: 0, valueSum: 0, matchCount: 0 };
@@ -98,7 +97,6 @@ function countGame(statistics: Statistics, record: GameRecord, boardType: BoardT
 
     for (const entry of record.entries) {
       if (entry.participantId !== column.participantId || entry.kind === 'announce') continue;
-      statistics.entryCount++;
       if (entry.kind === 'meld') {
         participant.meldCount++;
         participant.meldSum += entry.value;
@@ -129,14 +127,12 @@ function copyStatistics(statistics: Statistics): Statistics {
   return {
     participantsById: new Map(participants),
     roundCountsByMultiplier: [...statistics.roundCountsByMultiplier],
-    entryCount: statistics.entryCount,
   };
 }
 
 const EMPTY_STATISTICS: Statistics = {
   participantsById: new Map(),
   roundCountsByMultiplier: listIntegers(MULTIPLIER_RANGE.min, MULTIPLIER_RANGE.max).map(() => 0),
-  entryCount: 0,
 };
 
 /**

@@ -23,10 +23,7 @@ describe('calculateStatistics', () => {
 
     const statistics = calculateForBoard(state);
 
-    expect(statistics).toMatchObject({
-      entryCount: 0,
-      roundCountsByMultiplier: [0, 0, 0, 0, 0, 0, 0],
-    });
+    expect(statistics.roundCountsByMultiplier).toEqual([0, 0, 0, 0, 0, 0, 0]);
     expect(listParticipants(statistics)[0]).toEqual({
       column: state.game.columns[0],
       winCount: 0,
@@ -84,10 +81,7 @@ describe('calculateStatistics', () => {
     const statistics = calculateForBoard(createSchieberBoard([addQuickPoints(0, 100)]));
 
     expect(listParticipants(statistics)[0]).toMatchObject({ dealCount: 0, matchCount: 0 });
-    expect(statistics).toMatchObject({
-      entryCount: 1,
-      roundCountsByMultiplier: [0, 0, 0, 0, 0, 0, 0],
-    });
+    expect(statistics.roundCountsByMultiplier).toEqual([0, 0, 0, 0, 0, 0, 0]);
   });
 
   it('counts each round once in the multiplier distribution', () => {

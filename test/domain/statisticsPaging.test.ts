@@ -23,10 +23,7 @@ it('adds a page of games to the initial statistics', () => {
 
   const statistics = calculateStatistics([olderGame], 'schieber', firstPage);
 
-  expect(statistics).toMatchObject({
-    entryCount: 4,
-    roundCountsByMultiplier: [0, 2, 0, 0, 0, 0, 0],
-  });
+  expect(statistics.roundCountsByMultiplier).toEqual([0, 2, 0, 0, 0, 0, 0]);
   expect(listParticipants(statistics)[0]).toMatchObject({
     dealCount: 2,
     rawPointsSum: 160,
