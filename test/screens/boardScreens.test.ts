@@ -39,14 +39,23 @@ describe('board', () => {
     expect(app.device.keepAwakeCount).toBe(0);
   });
 
-  it('gives one haptic tick and one announcement for an entry, none for a multiplier', async () => {
+  it('gives one haptic tick for an entry and none for a multiplier', async () => {
     const app = await renderBoard('schieber');
 
     await app.choose('2×');
     await app.press('Round', 'Match', 'Save round');
 
     expect(app.services.playHapticTick).toHaveBeenCalledTimes(1);
-    expect(listAnnouncements()).toEqual(['Saved: Round 1 · 2× · 514 : 0']);
+  });
+
+  it('announces the dialog title, an input error and the saved entry', async () => {
+    const app = await renderBoard('schieber');
+
+    await app.press('Round');
+    await app.typeNumber(200);
+    await app.press('Match', 'Save round');
+
+    expect(listAnnouncements()).toEqual(['Round 1', 'Max 157', 'Saved: Round 1 · 1× · 257 : 0']);
   });
 
   it('closes the top dialog on the Android back button, then releases the button', async () => {
