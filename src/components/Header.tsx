@@ -49,7 +49,7 @@ export function Header({ title, subtitle, onBack, actions = [] }: HeaderProps): 
               onPress={onBack}
             />
           )}
-          <Column fill>
+          <Column fill style={{ paddingVertical: spacing.xs }}>
             <Text variant="heading" color="onFill" role="heading" numberOfLines={1}>
               {title}
             </Text>

@@ -5,8 +5,8 @@ import { Icon, type IconName } from './Icon';
 import { Column, Grid } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useWindowLayout } from './useLayout';
 import { createStylesHook } from './useTheme';
-import { useWindowDimensions } from 'react-native';
 
 export interface FunctionKey {
   label: string;
@@ -30,10 +30,10 @@ export function Key({
   ...props
 }: KeyProps): ReactNode {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const { isCompact } = useWindowLayout();
   const isDigit = variant === 'digit';
   return (
-    <Touchable label={label} style={[styles.key, height >= 760 && styles.tallKey]} {...props}>
+    <Touchable label={label} style={[styles.key, !isCompact && styles.tallKey]} {...props}>
       {icon ? (
         <Icon name={icon} size={24} color={isDigit ? 'text' : 'accent'} />
       ) : (

@@ -24,7 +24,7 @@ export function WinBanner({ winnerNames, onNewGame, onShare }: WinBannerProps): 
       <Row gap="sm" style={styles.result}>
         <Icon name="trophy" size={28} color="trophy" />
         <Column fill>
-          <Text variant="caption" weight="semibold" color="onFillSecondary">
+          <Text variant="caption" weight="semibold" color="onFillSecondary" numberOfLines={1}>
             {t(winnerNames.length > 1 ? 'board.tie' : 'board.winner')}
           </Text>
           <Text variant="heading" color="onFill" numberOfLines={2}>
@@ -57,6 +57,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.accentFill,
   },
   // The large grow factor leaves the button its natural width unless it wraps to its own line.
-  result: { flexGrow: 100, flexBasis: 170 },
+  result: { flexGrow: 100, flexBasis: 188 },
   action: { flexGrow: 1 },
 }));

@@ -8,6 +8,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useWindowLayout } from '../components/useLayout';
 import type { BoardType } from '../domain/entities';
+import { spacing } from '../theme';
 import { useTranslator } from '../translations/translator';
 
 interface BoardTileProps {
@@ -28,7 +29,7 @@ export function BoardTile({ boardType, icon, profileCount, onPress }: BoardTileP
       label={name}
       accessibilityHint={description}
       onPress={onPress}
-      style={[cardStyles.frame, cardStyles.padded, styles.tile]}
+      style={[cardStyles.frame, cardStyles.padded, styles.tile, isTablet && styles.largeTile]}
     >
       <Row gap="xs" style={styles.topRow}>
         <IconDisc name={icon} size={isTablet ? 64 : 44} />
@@ -46,5 +47,6 @@ export function BoardTile({ boardType, icon, profileCount, onPress }: BoardTileP
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: 'flex-start' },
+  largeTile: { minHeight: 220, justifyContent: 'space-between', padding: spacing.xl },
   topRow: { justifyContent: 'space-between', flexWrap: 'wrap' },
 });

@@ -7,9 +7,10 @@ import { describeTotals, ScoreSummary } from '../components/ScoreSummary';
 import { Column, Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useWindowLayout } from '../components/useLayout';
 import { useTheme } from '../components/useTheme';
 import type { BoardState } from '../domain/entities';
-import { radii } from '../theme';
+import { radii, spacing } from '../theme';
 import { useTranslator } from '../translations/translator';
 
 export function ContinueCard({
@@ -21,6 +22,7 @@ export function ContinueCard({
 }): ReactNode {
   const { t } = useTranslator();
   const { colors } = useTheme();
+  const { isTablet } = useWindowLayout();
   const cardStyles = useCardStyles();
   const { name, boardType } = board.profile;
   const title = `${name} · ${t(`boards.${boardType}.name`)}`;
@@ -28,14 +30,20 @@ export function ContinueCard({
     <Touchable
       label={[t('home.continue'), title, ...describeTotals(board)].join(', ')}
       onPress={onPress}
-      style={[cardStyles.frame, cardStyles.padded, { borderColor: colors.tintBorder }]}
+      style={[
+        cardStyles.frame,
+        cardStyles.padded,
+        styles.card,
+        isTablet && styles.largeCard,
+        { borderColor: colors.tintBorder },
+      ]}
     >
       <Row gap="sm">
         <Column fill>
           <Text variant="caption" weight="semibold" color="secondaryText" style={styles.overline}>
             {t('home.continue')}
           </Text>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant={isTablet ? 'title' : 'heading'} numberOfLines={2}>
             {title}
           </Text>
         </Column>
@@ -50,6 +58,8 @@ export function ContinueCard({
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-between' },
+  largeCard: { minHeight: 220, padding: spacing.xl },
   overline: { textTransform: 'uppercase', letterSpacing: 0.4 },
   playDisc: {
     width: 44,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useCardStyles } from '../components/Card';
 import { ChalkStrokes } from '../components/ChalkStrokes';
@@ -18,10 +18,10 @@ const SLATE_MARGIN = spacing.lg;
 function TallySlate({ strokeCount }: { strokeCount: number }): ReactNode {
   const { t } = useTranslator();
   const styles = useStyles();
-  const { isTablet } = useWindowLayout();
+  const { isTablet, isCompact } = useWindowLayout();
   const [size, handleLayout] = useElementSize();
-  const phoneHeight = useWindowDimensions().height < 700 ? 96 : 170;
-  const height = isTablet ? 220 : phoneHeight;
+  const phoneHeight = isCompact ? 96 : 170;
+  const height = isTablet ? 300 : phoneHeight;
   const area = size && { width: size.width - 2 * SLATE_MARGIN, height: height - 2 * SLATE_MARGIN };
   return (
     <View

@@ -41,8 +41,8 @@ interface GameTypeLabelProps {
 }
 
 export function GameTypeLabel({ id, name, factor }: GameTypeLabelProps): ReactNode {
-  const { isTablet } = useWindowLayout();
-  const phoneVariant = name.length > 8 ? 'small' : 'label';
+  const { isTablet, isCompact } = useWindowLayout();
+  const phoneVariant = isCompact || name.length > 8 ? 'small' : 'label';
   return (
     <Row style={styles.label}>
       <GameTypeIcon id={id} />

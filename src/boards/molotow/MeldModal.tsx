@@ -23,6 +23,7 @@ export function MeldModal({ editedEntry }: { editedEntry?: Entry }): ReactNode {
     editedEntry && getColumnIndex(board, editedEntry.participantId),
   );
   const playerChoices = board.game.columns.map(({ name }, value) => ({ value, label: name }));
+  const hasLongNames = playerChoices.some(({ label }) => label.length > 6);
 
   function saveMeld(meldPoints: number): void {
     if (columnIndex === undefined) return;
@@ -67,11 +68,7 @@ export function MeldModal({ editedEntry }: { editedEntry?: Entry }): ReactNode {
         <ChoiceGroup
           label={t('molotow.meldPlayer')}
           choices={playerChoices}
-          columnCount={
-            playerChoices.length > 4
-              ? balanceColumns(playerChoices.length, 3)
-              : playerChoices.length
-          }
+          columnCount={balanceColumns(playerChoices.length, hasLongNames ? 2 : 4)}
           value={columnIndex}
           onChange={setColumnIndex}
         />

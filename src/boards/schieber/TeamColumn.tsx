@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCardStyles } from '../../components/Card';
 import { FittedNumber } from '../../components/FittedNumber';
 import { Icon } from '../../components/Icon';
@@ -86,8 +86,8 @@ export function TeamColumn(props: TeamColumnProps): ReactNode {
   const { t } = useTranslator();
   const cardStyles = useCardStyles();
   const colors = useParticipantColors(columnIndex);
-  const { isTablet } = useWindowLayout();
-  const phoneFontSize = useWindowDimensions().height < 700 ? 40 : 52;
+  const { isTablet, isCompact } = useWindowLayout();
+  const phoneFontSize = isCompact ? 40 : 52;
   const nameVariant = column.name.length > 14 ? 'caption' : 'label';
   const remainingText =
     total >= target ? t('schieber.targetReached') : t('schieber.toGo', { points: target - total });

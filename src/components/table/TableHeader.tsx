@@ -16,6 +16,11 @@ import {
 } from '../useTheme';
 import { ROW_LABEL_WIDTH } from './TableRow';
 
+const NAME_VARIANTS = {
+  phone: { short: 'small', long: 'caption' },
+  tablet: { short: 'heading', long: 'small' },
+} as const;
+
 export interface Standing {
   name: string;
   total: string;
@@ -40,7 +45,8 @@ function StandingCell({
   const styles = useStyles();
   const { isTablet } = useWindowLayout();
   const colors = useParticipantColors(columnIndex);
-  const nameVariant = name.length > 8 ? 'caption' : 'small';
+  const nameVariant =
+    NAME_VARIANTS[isTablet ? 'tablet' : 'phone'][name.length > 8 ? 'long' : 'short'];
   const label = [name, total, ...(isLeader ? [t('board.leader')] : [])].join(', ');
   return (
     <Column
@@ -55,7 +61,7 @@ function StandingCell({
       <Column style={styles.name}>
         <FittedName
           name={name}
-          variant={isTablet ? 'label' : nameVariant}
+          variant={nameVariant}
           weight="semibold"
           style={{ color: colors.text }}
         />

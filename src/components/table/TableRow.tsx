@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Entry } from '../../domain/entities';
 import { spacing } from '../../theme';
 import { useTranslator } from '../../translations/translator';
+import { FittedNumber } from '../FittedNumber';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -63,17 +64,21 @@ function TableCell({ cell, size, testID, onEdit }: TableCellProps): ReactNode {
         onPress={onEdit}
         style={[styles.cell, size === 'large' && styles.largeCell]}
       >
-        <Text
-          variant={size === 'dense' && cell.text.length > 3 ? 'small' : VALUE_VARIANTS[size]}
-          isNumeric
-          weight="semibold"
-          align="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          color={cell.isHighlighted ? 'success' : 'text'}
-        >
-          {cell.text}
-        </Text>
+        {size === 'dense' && cell.text.length > 3 ? (
+          <FittedNumber text={cell.text} maxFontSize={15} />
+        ) : (
+          <Text
+            variant={VALUE_VARIANTS[size]}
+            isNumeric
+            weight="semibold"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            color={cell.isHighlighted ? 'success' : 'text'}
+          >
+            {cell.text}
+          </Text>
+        )}
         {cell.detail !== undefined && (
           <Text variant="caption" color="secondaryText" align="center">
             {size === 'dense' ? cell.detail.replace(' ', '\n') : cell.detail}

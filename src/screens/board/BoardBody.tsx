@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { getBoardDefinition } from '../../boards/registry';
 import type { BoardProps } from '../../boards/shared/boardDefinition';
 import { useBoardCommands } from '../../boards/shared/useBoardCommands';
@@ -15,8 +15,11 @@ import { listHistoryItems } from '../../domain/history';
 import { DealerModal } from '../../modals/DealerModal';
 import { spacing } from '../../theme';
 import { useTranslator } from '../../translations/translator';
+import { ScoreChartCard } from '../ScoreChartCard';
 import { OutcomeBanner } from './OutcomeBanner';
 
+/** In a lower window, such as a split screen, the last-entry bar gives way to the totals. */
+const MIN_STACKED_HEIGHT = 420;
 const SIDE_PANE_WIDTHS = { phone: 248, tablet: 320 };
 
 /** The parts that all boards share, around the board type's own. */
@@ -26,6 +29,7 @@ export function BoardBody({ board }: BoardProps): ReactNode {
   const { runCommand, openBoardDialog, confirmUndo } = useBoardCommands();
   const { boardType, preferences } = board.profile;
   const definition = getBoardDefinition(boardType);
+  const hasLastEntryBar = useWindowDimensions().height >= MIN_STACKED_HEIGHT || isLandscape;
   const lastItem = listHistoryItems(board, boardType).at(-1);
   const lastText = lastItem ? definition.describeEntry(lastItem, board, t).summary : '';
 
@@ -52,11 +56,13 @@ export function BoardBody({ board }: BoardProps): ReactNode {
   const controls = (
     <Column gap="sm">
       {definition.Controls && <definition.Controls board={board} />}
-      <LastEntryBar
-        lastEntry={
-          lastItem ? { text: lastText, onUndo: () => confirmUndo(lastItem.id, lastText) } : null
-        }
-      />
+      {hasLastEntryBar && (
+        <LastEntryBar
+          lastEntry={
+            lastItem ? { text: lastText, onUndo: () => confirmUndo(lastItem.id, lastText) } : null
+          }
+        />
+      )}
       {definition.Actions && <definition.Actions board={board} />}
     </Column>
   );
@@ -79,7 +85,10 @@ export function BoardBody({ board }: BoardProps): ReactNode {
             style={{ flexGrow: 0, width: sidePaneWidth }}
             contentContainerStyle={styles.sidePane}
           >
-            <Column gap="sm">{status}</Column>
+            <Column gap="sm">
+              {status}
+              {isTablet && <ScoreChartCard record={board} />}
+            </Column>
             {controls}
           </ScrollView>
         ) : (
