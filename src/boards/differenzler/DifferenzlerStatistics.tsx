@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { calculateAverage, type ParticipantStatistics } from '../../domain/statistics';
 import { useTranslator } from '../../translations/translator';
 import type { StatisticsProps } from '../shared/boardDefinition';
-import { AverageValueCard, GamesWonCard, MetricCard } from '../shared/MetricCard';
+import { MetricCard } from '../shared/MetricCard';
+import { TableStatistics } from '../table/TableStatistics';
 
-export function DifferenzlerStatistics({ statistics, scoreChart }: StatisticsProps): ReactNode {
+export function DifferenzlerStatistics(props: StatisticsProps): ReactNode {
   const { t } = useTranslator();
+  const { statistics } = props;
 
   function describeTendency({
     announcementErrorSum,
@@ -17,10 +19,7 @@ export function DifferenzlerStatistics({ statistics, scoreChart }: StatisticsPro
   }
 
   return (
-    <>
-      {scoreChart}
-      <GamesWonCard statistics={statistics} />
-      <AverageValueCard title={t('differenzler.averagePenalty')} statistics={statistics} />
+    <TableStatistics {...props} averageTitle={t('differenzler.averagePenalty')}>
       <MetricCard
         title={t('differenzler.exactHits')}
         statistics={statistics}
@@ -34,6 +33,6 @@ export function DifferenzlerStatistics({ statistics, scoreChart }: StatisticsPro
         }
         getNote={describeTendency}
       />
-    </>
+    </TableStatistics>
   );
 }

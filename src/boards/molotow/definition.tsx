@@ -6,7 +6,8 @@ import { POINTS_LIMIT_RANGE } from '../../domain/rules/table';
 import { useTranslator } from '../../translations/translator';
 import type { BoardDefinition, StatisticsProps } from '../shared/boardDefinition';
 import { describeSingleEntry } from '../shared/descriptions';
-import { AverageValueCard, GamesWonCard, MetricCard } from '../shared/MetricCard';
+import { MetricCard } from '../shared/MetricCard';
+import { TableStatistics } from '../table/TableStatistics';
 import { DeckPointsSetting, NumberSetting } from '../shared/settingsFields';
 import { describeRound, describeTableProgress, describeWinningRule } from '../table/descriptions';
 import { RoundingSetting, RoundLimitSetting } from '../table/settingsFields';
@@ -30,20 +31,18 @@ function MolotowSettingsFields(): ReactNode {
   );
 }
 
-function MolotowStatistics({ statistics, scoreChart }: StatisticsProps): ReactNode {
+function MolotowStatistics(props: StatisticsProps): ReactNode {
   const { t } = useTranslator();
+  const { statistics } = props;
   return (
-    <>
-      {scoreChart}
-      <GamesWonCard statistics={statistics} />
-      <AverageValueCard title={t('statistics.average')} statistics={statistics} />
+    <TableStatistics {...props} averageTitle={t('statistics.average')}>
       <MetricCard
         title={t('statistics.melds')}
         statistics={statistics}
         getValue={({ meldSum }) => meldSum}
         getNote={({ meldCount }) => t('molotow.meldCount', { count: meldCount })}
       />
-    </>
+    </TableStatistics>
   );
 }
 

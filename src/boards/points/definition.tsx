@@ -5,7 +5,8 @@ import { POINTS_PER_ROUND_RANGE, type PointsSettings } from '../../domain/rules/
 import { POINTS_LIMIT_RANGE } from '../../domain/rules/table';
 import { useTranslator } from '../../translations/translator';
 import type { BoardDefinition, StatisticsProps } from '../shared/boardDefinition';
-import { AverageValueCard, GamesWonCard, MetricCard } from '../shared/MetricCard';
+import { MetricCard } from '../shared/MetricCard';
+import { TableStatistics } from '../table/TableStatistics';
 import { NumberSetting } from '../shared/settingsFields';
 import { useSetupForm } from '../shared/useSetupForm';
 import { describeRound, describeTableProgress, describeWinningRule } from '../table/descriptions';
@@ -46,19 +47,17 @@ function PointsSettingsFields(): ReactNode {
   );
 }
 
-function PointsStatistics({ statistics, scoreChart }: StatisticsProps): ReactNode {
+function PointsStatistics(props: StatisticsProps): ReactNode {
   const { t } = useTranslator();
+  const { statistics } = props;
   return (
-    <>
-      {scoreChart}
-      <GamesWonCard statistics={statistics} />
-      <AverageValueCard title={t('statistics.average')} statistics={statistics} />
+    <TableStatistics {...props} averageTitle={t('statistics.average')}>
       <MetricCard
         title={t('points.bestRound')}
         statistics={statistics}
         getValue={({ bestDealValue }) => bestDealValue}
       />
-    </>
+    </TableStatistics>
   );
 }
 

@@ -5,11 +5,7 @@ import { Bar } from '../../components/charts/Bar';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { getParticipantColors, useTheme } from '../../components/useTheme';
-import {
-  calculateAverage,
-  type ParticipantStatistics,
-  type Statistics,
-} from '../../domain/statistics';
+import type { ParticipantStatistics, Statistics } from '../../domain/statistics';
 import { useTranslator } from '../../translations/translator';
 
 interface MetricCardProps {
@@ -70,19 +66,6 @@ export function GamesWonCard({ statistics }: { statistics: Statistics }): ReactN
       title={t('statistics.gamesWon')}
       statistics={statistics}
       getValue={({ winCount }) => winCount}
-    />
-  );
-}
-
-export function AverageValueCard({
-  title,
-  statistics,
-}: Pick<MetricCardProps, 'title' | 'statistics'>): ReactNode {
-  return (
-    <MetricCard
-      title={title}
-      statistics={statistics}
-      getValue={({ valueSum, dealCount }) => calculateAverage(valueSum, dealCount)}
     />
   );
 }

@@ -13,7 +13,7 @@ import { useBoardCommands } from '../shared/useBoardCommands';
 import { describeMismatch } from './descriptions';
 import { EditCellModal } from './EditCellModal';
 
-export function createValueCell(entry: Entry | undefined): TableCellModel | null {
+function createValueCell(entry: Entry | undefined): TableCellModel | null {
   if (!entry) return null;
   const text = formatPoints(entry.value);
   return { text, label: text, entry };

@@ -19,7 +19,7 @@ export function describeMismatch(
 }
 
 /** Returns the raw points of a cell that was rounded to another value. */
-export function describeRawPoints({ rawPoints, value }: Entry): string | undefined {
+function describeRawPoints({ rawPoints, value }: Entry): string | undefined {
   return rawPoints === value ? undefined : `(${formatPoints(rawPoints)})`;
 }
 
