@@ -1,5 +1,5 @@
 import type { AppServices, PickedFile } from '../src/services/appServices';
-import { openWithFault } from './faults';
+import { injectFault } from './faults';
 import { openPreviewRepository } from './previewDatabase';
 
 const query = new URLSearchParams(location.search);
@@ -39,8 +39,8 @@ function uploadFile(): Promise<PickedFile | null> {
 }
 
 export const browserServices: AppServices = {
-  openRepository: () =>
-    openWithFault(() => openPreviewRepository(query.get('sample')), query.get('fault')),
+  openRepository: async () =>
+    injectFault(await openPreviewRepository(query.get('sample')), query.get('fault')),
   setSystemColorScheme: (colorScheme) => {
     document.documentElement.style.colorScheme = colorScheme;
   },

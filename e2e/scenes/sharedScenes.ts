@@ -24,6 +24,17 @@ export const SHARED_SCENES = [
   createScene('home-empty', EMPTY),
   createScene('home', SAMPLE),
   createScene('database-failed', 'fault=open'),
+  createScene('profile-unreadable', `${SAMPLE}&fault=unreadable`, (app) =>
+    app.openProfileList('molotow'),
+  ),
+  createScene('render-error', `${SAMPLE}&fault=render`, async (app) => {
+    await app.getCard(app.t('home.continue')).click();
+    await app.getButton('common.tryAgain').waitFor();
+  }),
+  createScene('export-progress', `${SAMPLE}&fault=stall`, async (app) => {
+    await app.pressButton('settings.title');
+    await app.pressButton('backup.exportAll');
+  }),
   createScene('settings', SAMPLE, (app) => app.pressButton('settings.title')),
 
   createScene('import-preview', SAMPLE, (app) => importFile(app, 'test/fixtures/backup-v1.json')),
@@ -71,6 +82,12 @@ export const SHARED_SCENES = [
   }),
   // These scenes add profiles, so they follow the ones that need an empty database.
   createScene('schieber-empty', EMPTY, (app) => createProfile(app, 'schieber')),
+  createScene('schieber-rotated-3x', EMPTY, async (app) => {
+    await createProfile(app, 'schieber');
+    await app.pressTestId('multiplier-3');
+    await app.pressTestId('add-points-0-100');
+    await app.pressButton('board.rotate');
+  }),
   createScene('points-empty', EMPTY, (app) => createProfile(app, 'points')),
   createScene('history-empty', EMPTY, async (app) => {
     await createProfile(app, 'points');

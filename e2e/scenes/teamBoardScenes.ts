@@ -26,6 +26,14 @@ const createLargeGridScene = createBoardSceneFactory(
   '13 rows, 3 teams, long names',
 );
 
+function createFaultScene(
+  fault: string,
+  name: string,
+  runSteps: (app: AppDriver) => Promise<unknown>,
+) {
+  return createBoardSceneFactory(`${SAMPLE}&fault=${fault}`, 'schieber', 'Friday')(name, runSteps);
+}
+
 async function typeSchieberRound(app: AppDriver, points: number) {
   await app.pressButton('board.round');
   await app.typeNumber(points);
@@ -35,27 +43,16 @@ const SCHIEBER_SCENES = [
   createFridayScene('board'),
   createFridayScene('round', (app) => typeSchieberRound(app, 100)),
   createFridayScene('round-max', (app) => typeSchieberRound(app, 200)),
-  createBoardSceneFactory(
-    `${SAMPLE}&fault=write`,
-    'schieber',
-    'Friday',
-  )('save-failed', async (app) => {
+  createFaultScene('write', 'save-failed', async (app) => {
     await typeSchieberRound(app, 100);
     await app.pressButton('board.saveRound');
   }),
-  createBoardSceneFactory(
-    `${SAMPLE}&fault=write`,
-    'schieber',
-    'Friday',
-  )('round-rotated', async (app) => {
+  createFaultScene('write', 'round-rotated', async (app) => {
     await typeSchieberRound(app, 100);
     await app.pressButton('schieber.rotateDialog');
   }),
-  createBoardSceneFactory(
-    `${SAMPLE}&fault=read`,
-    'schieber',
-    'Friday',
-  )('load-failed', (app) => app.pressMenuItem('pastGames.title')),
+  createFaultScene('read', 'load-failed', (app) => app.pressMenuItem('pastGames.title')),
+  createFaultScene('stall', 'loading', (app) => app.pressMenuItem('pastGames.title')),
   createFridayScene('menu', (app) => app.pressButton('common.menu')),
   createFridayScene('dealer', (app) => app.pressTestId('dealer-name')),
   createFridayScene('undo', (app) =>
