@@ -59,11 +59,15 @@ export function PointsField({
       ]}
     >
       <Text
-        variant="small"
+        variant={name.length > 9 ? 'caption' : 'small'}
         weight="semibold"
         align="center"
         numberOfLines={1}
-        style={[{ color: participantColors.text }, hasCornerButton && styles.narrowName]}
+        style={[
+          styles.name,
+          { color: participantColors.text },
+          hasCornerButton && styles.narrowName,
+        ]}
       >
         {name}
       </Text>
@@ -91,12 +95,14 @@ export function PointsField({
 const useStyles = createStylesHook((colors) => ({
   field: {
     flexGrow: 1,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: 2,
     borderWidth: 2,
     borderColor: colors.border,
     borderRadius: radii.card,
   },
   calculated: { borderStyle: 'dashed' },
   invalid: { borderColor: colors.danger },
-  narrowName: { paddingHorizontal: 28 },
+  name: { minHeight: 18 },
+  narrowName: { paddingHorizontal: 30 },
 }));

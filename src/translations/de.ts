@@ -131,6 +131,7 @@ export const de: Translations = {
     saved: 'Gespeichert: %{entry}',
     undo: 'Rückgängig',
     undoEntry: 'Rückgängig: %{entry}',
+    keepEntry: 'Abbrechen',
     undoTitle: 'Eintrag rückgängig machen?',
     winner: 'Sieg',
     tie: 'Unentschieden',

@@ -126,6 +126,7 @@ export const en = {
     saved: 'Saved: %{entry}',
     undo: 'Undo',
     undoEntry: 'Undo %{entry}',
+    keepEntry: 'Cancel',
     undoTitle: 'Undo this entry?',
     winner: 'Winner',
     tie: 'Tie',

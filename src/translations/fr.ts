@@ -129,6 +129,7 @@ export const fr: Translations = {
     saved: 'Enregistré : %{entry}',
     undo: 'Annuler la saisie',
     undoEntry: 'Annuler la saisie : %{entry}',
+    keepEntry: 'Garder la saisie',
     undoTitle: 'Annuler cette saisie ?',
     winner: 'Victoire',
     tie: 'Égalité',

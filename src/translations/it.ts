@@ -130,6 +130,7 @@ export const it: Translations = {
     saved: 'Salvato: %{entry}',
     undo: 'Annulla voce',
     undoEntry: 'Annulla voce: %{entry}',
+    keepEntry: 'Mantieni la voce',
     undoTitle: 'Annullare questa voce?',
     winner: 'Vittoria',
     tie: 'Pareggio',

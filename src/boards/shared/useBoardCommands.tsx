@@ -99,6 +99,7 @@ export function useBoardCommands(): BoardCommands {
           <PromptModal
             title={t('board.undoTitle')}
             message={entrySummary}
+            cancelLabel={t('board.keepEntry')}
             choices={[
               {
                 label: t('board.undo'),

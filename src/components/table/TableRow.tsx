@@ -65,7 +65,7 @@ function TableCell({ cell, size, testID, onEdit }: TableCellProps): ReactNode {
         style={[styles.cell, size === 'large' && styles.largeCell]}
       >
         {size === 'dense' && cell.text.length > 3 ? (
-          <FittedNumber text={cell.text} maxFontSize={15} />
+          <FittedNumber text={cell.text} maxFontSize={13} />
         ) : (
           <Text
             variant={VALUE_VARIANTS[size]}
