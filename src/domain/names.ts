@@ -8,7 +8,7 @@ function splitCharacters(text: string): string[] {
   return Array.from(text.normalize('NFC'));
 }
 
-export function createNameSchema(maxLength: number): v.GenericSchema<string> {
+function createNameSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
     v.trim(),

@@ -8,7 +8,7 @@ import { assertInRange, createIntegerSchema, type IntegerRange } from '../intege
 import { calculateTotals } from '../totals';
 import type { BoardRules, RoundingMode } from './boardRules';
 
-export const PLAYER_COUNT_RANGE = { min: 2, max: 8 };
+const PLAYER_COUNT_RANGE = { min: 2, max: 8 };
 export const ROUND_LIMIT_RANGE = { min: 1, max: 999 };
 export const POINTS_LIMIT_RANGE = { min: 1, max: 99999 };
 export const MAX_ROUND_POINTS = 9999;
