@@ -1,6 +1,12 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Repository } from '../src/data/repository';
 import { openSqliteRepository } from '../src/data/sqlite/sqliteRepository';
+import { BOARD_TYPES } from '../src/domain/entities';
+import {
+  createBenchmarkProfile,
+  getBenchmarkSampleName,
+  listBenchmarkSizes,
+} from './sampleData/benchmarkProfiles';
 import { EDGE_PROFILES } from './sampleData/edgeProfiles';
 import { REALISTIC_PROFILES } from './sampleData/realisticProfiles';
 import { saveSampleProfile, type SampleProfile } from './sampleData/sampleProfile';
@@ -10,10 +16,21 @@ interface SampleSet {
   profiles: SampleProfile[];
 }
 
+const BENCHMARK_SETS = BOARD_TYPES.flatMap((boardType) =>
+  listBenchmarkSizes(boardType).map((size): [string, SampleSet] => {
+    const name = getBenchmarkSampleName(boardType, size);
+    return [
+      name,
+      { databaseName: `${name}.db`, profiles: [createBenchmarkProfile(boardType, size)] },
+    ];
+  }),
+);
+
 /** Keyed by the value of the `sample` query parameter. */
 const SAMPLE_SETS: Record<string, SampleSet> = {
   '': { databaseName: 'sample.db', profiles: REALISTIC_PROFILES },
   edge: { databaseName: 'sample-edge.db', profiles: EDGE_PROFILES },
+  ...Object.fromEntries(BENCHMARK_SETS),
 };
 
 async function seedOnce(repository: Repository, sampleSet: SampleSet): Promise<void> {

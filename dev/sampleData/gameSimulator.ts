@@ -69,7 +69,7 @@ export class GameSimulator {
     }
   }
 
-  /** Returns all changes since the previous call as one, so that they take one transaction. */
+  /** Returns all changes since the previous call as one, so that they take one write. */
   flushChanges(): GameChange {
     const { profile, participants, dealer, tallies } = this.state;
     const games = deduplicateRows(this.pendingChanges.flatMap((change) => change.games));

@@ -10,6 +10,7 @@ import { createRandom, type Random } from './random';
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 const ABANDONED_GAME_DEAL_COUNT = 3;
+const GAMES_PER_WRITE = 50;
 const TEAM_NAMES = ['Bären', 'Löwen', 'Adler'];
 const PLAYER_NAMES = ['Anna', 'Beat', 'Reto', 'Vreni', 'Urs', 'Heidi'];
 
@@ -46,7 +47,7 @@ function createSetup(sample: SampleProfile, random: Random): ProfileSetup {
   return { teams, players, firstDealerId: getItemAt(players, 0).participantId, settings };
 }
 
-/** Plays the games of `sample` and saves each in one transaction. Only times depend on `now`. */
+/** Plays the games of `sample` and saves them in one transaction. Only times depend on `now`. */
 export async function saveSampleProfile(
   repository: Repository,
   sample: SampleProfile,
@@ -58,13 +59,15 @@ export async function saveSampleProfile(
   const setup = createSetup(sample, random);
   const simulator = new GameSimulator({ boardType, name, setup }, random, createdAt);
 
-  for (let gameNumber = 1; gameNumber <= pastGameCount; gameNumber++) {
-    if (gameNumber === sample.abandonedGameNumber) simulator.playDeals(ABANDONED_GAME_DEAL_COUNT);
-    else simulator.playToEnd();
-    simulator.setTime(createdAt + gameNumber * DAY_MS);
-    simulator.runCommands(startNewGame);
-    await repository.saveGameChange(simulator.flushChanges());
-  }
-  sample.playCurrentGame(simulator);
-  await repository.saveGameChange(simulator.flushChanges());
+  await repository.saveGameChangeBatch(async (writeChange) => {
+    for (let gameNumber = 1; gameNumber <= pastGameCount; gameNumber++) {
+      if (gameNumber === sample.abandonedGameNumber) simulator.playDeals(ABANDONED_GAME_DEAL_COUNT);
+      else simulator.playToEnd();
+      simulator.setTime(createdAt + gameNumber * DAY_MS);
+      simulator.runCommands(startNewGame);
+      if (gameNumber % GAMES_PER_WRITE === 0) await writeChange(simulator.flushChanges());
+    }
+    sample.playCurrentGame(simulator);
+    await writeChange(simulator.flushChanges());
+  });
 }
