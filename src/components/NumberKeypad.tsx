@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { radii } from '../theme';
 import { useTranslator } from '../translations/translator';
 import { Icon, type IconName } from './Icon';
@@ -17,18 +17,10 @@ export interface FunctionKey {
 
 interface KeyProps extends FunctionKey {
   variant?: 'digit' | 'function';
-  /** Replaces `label` on the key itself. */
-  text?: string;
   testID?: string;
 }
 
-export function Key({
-  label,
-  text = label,
-  icon,
-  variant = 'digit',
-  ...props
-}: KeyProps): ReactNode {
+export function Key({ label, icon, variant = 'digit', ...props }: KeyProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useWindowLayout();
   const isDigit = variant === 'digit';
@@ -38,29 +30,36 @@ export function Key({
         <Icon name={icon} size={24} color={isDigit ? 'text' : 'accent'} />
       ) : (
         <Text
-          variant={isDigit && text.length === 1 ? 'title' : 'label'}
+          variant={isDigit && label.length === 1 ? 'title' : 'label'}
           color={isDigit ? 'text' : 'accent'}
           align="center"
           numberOfLines={2}
         >
-          {text}
+          {label}
         </Text>
       )}
     </Touchable>
   );
 }
 
-export interface NumberKeypadProps {
+interface NumberKeypadProps {
   onDigit: (digit: number) => void;
   onDelete: () => void;
   /** The key to the left of 0. */
   cornerKey?: FunctionKey;
 }
 
+const DigitKey = memo(function DigitKey({
+  digit,
+  onDigit,
+}: { digit: number } & Pick<NumberKeypadProps, 'onDigit'>) {
+  return <Key label={String(digit)} testID={`key-${digit}`} onPress={() => onDigit(digit)} />;
+});
+
 export function NumberKeypad({ onDigit, onDelete, cornerKey }: NumberKeypadProps): ReactNode {
   const { t } = useTranslator();
   const renderDigit = (digit: number): ReactNode => (
-    <Key key={digit} label={String(digit)} testID={`key-${digit}`} onPress={() => onDigit(digit)} />
+    <DigitKey key={digit} digit={digit} onDigit={onDigit} />
   );
   return (
     <Grid columnCount={3}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { getItemAt } from '../domain/arrays';
 import { formatPoints } from '../translations/translator';
@@ -45,45 +45,73 @@ function appendDigit(text: string, digit: number): string {
   return text.replace(/^(-?)0$/, '$1') + String(digit);
 }
 
-/** The state of a dialog's number fields, edited through the app's keypad. */
-export function usePointsForm({ initialValues, validatePoints }: PointsFormOptions): PointsForm {
-  const submitAction = useDialogSubmit();
-  const { control, getValues, handleSubmit } = useForm({
-    mode: 'onChange',
-    defaultValues: { texts: initialValues.map((value) => String(value ?? '')) },
-  });
-  const { field, fieldState } = useController({
-    control,
-    name: 'texts',
-    rules: { validate: (texts) => validatePoints(texts.map(parseFieldText)) },
-  });
-  // isSelected mirrors selected text: the first digit after focusing replaces the value.
-  const [focus, setFocus] = useState({ index: 0, isSelected: true });
+interface KeypadInput {
+  texts: string[];
+  focusIndex: number;
+  /** Mirrors selected text: the first digit after focusing replaces the value. */
+  isSelected: boolean;
+}
 
-  function editField(index: number, editText: (text: string) => string, isSelected = false): void {
-    field.onChange(
-      getValues('texts').map((text, textIndex) => (textIndex === index ? editText(text) : text)),
-    );
-    setFocus({ index, isSelected });
+type KeypadActions = Pick<
+  PointsForm,
+  'focusField' | 'setField' | 'typeDigit' | 'deleteDigit' | 'toggleSign'
+>;
+
+function createKeypadActions(
+  getInput: () => KeypadInput,
+  setInput: (input: KeypadInput) => void,
+): KeypadActions {
+  function setText(focusIndex: number, text: string, isSelected: boolean): void {
+    const texts = getInput().texts.map((other, index) => (index === focusIndex ? text : other));
+    setInput({ texts, focusIndex, isSelected });
+  }
+
+  function editFocusedText(editText: (text: string, isSelected: boolean) => string): void {
+    const { texts, focusIndex, isSelected } = getInput();
+    setText(focusIndex, editText(getItemAt(texts, focusIndex), isSelected), false);
   }
 
   return {
-    points: field.value.map(parseFieldText),
-    isMatch: field.value.includes(MATCH_TEXT),
-    errorMessage: fieldState.error?.message,
-    focusIndex: focus.index,
-    getText: (fieldIndex) => {
-      const text = getItemAt(field.value, fieldIndex);
-      return text === '' ? null : formatPoints(text);
-    },
-    focusField: (index) => setFocus({ index, isSelected: true }),
-    setField: (index, value) => editField(index, () => String(value ?? ''), true),
+    focusField: (focusIndex) => setInput({ ...getInput(), focusIndex, isSelected: true }),
+    setField: (fieldIndex, value) => setText(fieldIndex, String(value ?? ''), true),
     typeDigit: (digit) =>
-      editField(focus.index, (text) => appendDigit(focus.isSelected ? '' : text, digit)),
-    deleteDigit: () =>
-      editField(focus.index, (text) => (text === MATCH_TEXT ? '' : text.slice(0, -1))),
+      editFocusedText((text, isSelected) => appendDigit(isSelected ? '' : text, digit)),
+    deleteDigit: () => editFocusedText((text) => (text === MATCH_TEXT ? '' : text.slice(0, -1))),
     toggleSign: () =>
-      editField(focus.index, (text) => (text.startsWith('-') ? text.slice(1) : `-${text}`)),
+      editFocusedText((text) => (text.startsWith('-') ? text.slice(1) : `-${text}`)),
+  };
+}
+
+/** The state of a dialog's number fields, edited through the app's keypad. */
+export function usePointsForm({ initialValues, validatePoints }: PointsFormOptions): PointsForm {
+  const submitAction = useDialogSubmit();
+  const initialTexts = initialValues.map((value) => String(value ?? ''));
+  const { control, getValues, handleSubmit } = useForm<{ input: KeypadInput }>({
+    mode: 'onChange',
+    defaultValues: { input: { texts: initialTexts, focusIndex: 0, isSelected: true } },
+  });
+  const { field, fieldState } = useController({
+    control,
+    name: 'input',
+    rules: { validate: ({ texts }) => validatePoints(texts.map(parseFieldText)) },
+  });
+  const {
+    value: { texts, focusIndex },
+    onChange,
+  } = field;
+  // Stable actions let the digit keys skip rendering on every tap.
+  const actions = useMemo(
+    () => createKeypadActions(() => getValues('input'), onChange),
+    [getValues, onChange],
+  );
+
+  return {
+    ...actions,
+    points: texts.map(parseFieldText),
+    isMatch: texts.includes(MATCH_TEXT),
+    errorMessage: fieldState.error?.message,
+    focusIndex,
+    getText: (fieldIndex) => formatPoints(getItemAt(texts, fieldIndex)) || null,
     submitForm: (action) => handleSubmit(() => submitAction(action))(),
   };
 }

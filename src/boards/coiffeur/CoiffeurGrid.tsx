@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useCardStyles } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -22,17 +22,24 @@ import { GameTypeLabel, TeamHeaderRow } from './gridParts';
 import { GridRow } from './GridRow';
 
 interface CellProps {
-  /** Names the cell's game type and team. */
-  position: string;
+  gameType: GameType;
+  columnIndex: number;
+  teamName: string;
   entry: Entry | undefined;
-  testID: string;
-  onPress: () => void;
 }
 
-function Cell({ position, entry, ...props }: CellProps): ReactNode {
+// Unchanged entries keep their identity, so a save renders one cell.
+const Cell = memo(function Cell({ gameType, columnIndex, teamName, entry }: CellProps) {
   const { t } = useTranslator();
   const styles = useStyles();
   const { isTablet } = useWindowLayout();
+  const { openBoardDialog, openEntryDialog } = useBoardCommands();
+  const openDialog = entry ? openBoardDialog : openEntryDialog;
+  const position = `${getGameTypeName(gameType, t)}, ${teamName}`;
+  const props = {
+    testID: `cell-${gameType.order}-${columnIndex}`,
+    onPress: () => openDialog(<CellModal gameType={gameType} columnIndex={columnIndex} />),
+  };
   if (!entry) {
     return (
       <Touchable label={`${position}, ${t('coiffeur.openCell')}`} style={styles.cell} {...props}>
@@ -58,30 +65,25 @@ function Cell({ position, entry, ...props }: CellProps): ReactNode {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function CoiffeurGrid({ board }: BoardProps<CoiffeurSettings>): ReactNode {
   const { t } = useTranslator();
   const styles = useStyles();
   const cardStyles = useCardStyles();
-  const { openBoardDialog, openEntryDialog } = useBoardCommands();
   const teamNames = board.game.columns.map(({ name }) => name);
 
-  function renderRow(gameType: GameType, rowIndex: number): ReactNode {
+  function renderRow(gameType: GameType): ReactNode {
     const typeName = getGameTypeName(gameType, t);
-    const cells = teamNames.map((teamName, columnIndex) => {
-      const entry = findCellEntry(board, gameType.id, columnIndex);
-      const openDialog = entry ? openBoardDialog : openEntryDialog;
-      return (
-        <Cell
-          key={columnIndex}
-          position={`${typeName}, ${teamName}`}
-          entry={entry}
-          testID={`cell-${rowIndex}-${columnIndex}`}
-          onPress={() => openDialog(<CellModal gameType={gameType} columnIndex={columnIndex} />)}
-        />
-      );
-    });
+    const cells = teamNames.map((teamName, columnIndex) => (
+      <Cell
+        key={columnIndex}
+        gameType={gameType}
+        columnIndex={columnIndex}
+        teamName={teamName}
+        entry={findCellEntry(board, gameType.id, columnIndex)}
+      />
+    ));
     return (
       <GridRow
         key={gameType.id}

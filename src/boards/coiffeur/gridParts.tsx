@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FittedName } from '../../components/FittedName';
 import { Column, Row } from '../../components/Stack';
@@ -40,7 +40,11 @@ interface GameTypeLabelProps {
   factor?: number;
 }
 
-export function GameTypeLabel({ id, name, factor }: GameTypeLabelProps): ReactNode {
+export const GameTypeLabel = memo(function GameTypeLabel({
+  id,
+  name,
+  factor,
+}: GameTypeLabelProps): ReactNode {
   const { isTablet, isCompact } = useWindowLayout();
   const phoneVariant = isCompact || name.length > 8 ? 'small' : 'label';
   return (
@@ -56,7 +60,7 @@ export function GameTypeLabel({ id, name, factor }: GameTypeLabelProps): ReactNo
       </Column>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: { gap: 6 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { listIntegers } from '../../domain/arrays';
 import { MULTIPLIER_RANGE } from '../../domain/preferences';
@@ -15,7 +15,9 @@ interface MultiplierSelectorProps {
   onChange: (multiplier: number) => void;
 }
 
-export function MultiplierSelector(props: MultiplierSelectorProps): ReactNode {
+export const MultiplierSelector = memo(function MultiplierSelector(
+  props: MultiplierSelectorProps,
+): ReactNode {
   const { t } = useTranslator();
   return <ChoiceGroup label={t('schieber.multiplier')} choices={CHOICES} {...props} />;
-}
+});

@@ -37,8 +37,11 @@ export function RoundTable<Item extends { id: string }>({
   const regularSize = isTablet ? 'large' : 'regular';
 
   const list = useRef<FlatList<Item>>(null);
+  const scrollOffset = useRef(0);
   const newestId = items.at(-1)?.id;
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newestId]);
+  useEffect(() => {
+    if (scrollOffset.current > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestId]);
 
   return (
     <Column fill onLayout={handleLayout}>
@@ -58,6 +61,7 @@ export function RoundTable<Item extends { id: string }>({
           <FlatList
             ref={list}
             inverted
+            onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
             data={[...items].reverse()}
             keyExtractor={({ id }) => id}
             initialNumToRender={12}
