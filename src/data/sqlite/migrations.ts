@@ -88,6 +88,8 @@ export async function prepareDatabase(connection: SqlConnection): Promise<void> 
   await connection.execAsync(
     'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
   );
+  // 16 MB instead of 2 MB: a large import writes to random pages of the index of entry ids.
+  await connection.execAsync('PRAGMA cache_size = -16000');
   for (let version = databaseVersion; version < MIGRATIONS.length; version++) {
     const script = `${getItemAt(MIGRATIONS, version)}; PRAGMA user_version = ${version + 1}`;
     await runInTransaction(connection, () => connection.execAsync(script));
