@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { getBoardDefinition } from '../boards/registry';
+import { describeGameTime } from '../boards/shared/descriptions';
 import { Card, Section } from '../components/Card';
 import { ScoreSummary } from '../components/ScoreSummary';
 import { Column } from '../components/Stack';
@@ -10,7 +11,7 @@ import { useBoardState, useOverlayActions, usePastGames } from '../stores/appCon
 import { useSave } from '../stores/useSave';
 import { useTranslator } from '../translations/translator';
 import { HistoryList } from './HistoryList';
-import { describeGameTime, OutcomePill } from './pastGameParts';
+import { OutcomePill } from './OutcomePill';
 import { ProfileScreen } from './ProfileScreen';
 import { ScoreChartCard } from './ScoreChartCard';
 import { useShareResult } from './useShareResult';

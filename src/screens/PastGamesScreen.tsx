@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { describeOutcome } from '../boards/shared/descriptions';
+import { describeGameTime, describeOutcome } from '../boards/shared/descriptions';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { ScreenList } from '../components/Screen';
@@ -11,7 +11,7 @@ import { useBoardState, useOverlayActions, usePastGames } from '../stores/appCon
 import { useLoadedValue } from '../stores/useAsyncValue';
 import { useTranslator } from '../translations/translator';
 import { LoadStateView } from './LoadStateView';
-import { describeGameTime, OutcomePill } from './pastGameParts';
+import { OutcomePill } from './OutcomePill';
 import { ProfileScreen } from './ProfileScreen';
 
 export function PastGamesScreen({ navigation }: ScreenProps<'PastGames'>): ReactNode {

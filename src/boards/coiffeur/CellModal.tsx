@@ -9,8 +9,7 @@ import { useTranslator } from '../../translations/translator';
 import { getColumnName } from '../shared/descriptions';
 import { useBoardCommands } from '../shared/useBoardCommands';
 import { createMaxValidator } from '../shared/validation';
-import { describeCell } from './describeCell';
-import { getGameTypeName } from './GameTypeIcon';
+import { describeCell, getGameTypeName } from './descriptions';
 
 interface CellModalProps {
   gameType: GameType;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useCardStyles } from '../../components/Card';
 import { FittedNumber, getLongestLength } from '../../components/FittedNumber';
 import { Icon } from '../../components/Icon';
@@ -16,6 +16,16 @@ import type { BoardProps } from '../shared/boardDefinition';
 import { getColumnName } from '../shared/descriptions';
 import { GridRow } from './GridRow';
 
+/** Centres the badge under its column, and lets it overlap the neighbours where that is too narrow. */
+function getBadgeLayout(columnIndex: number, teamCount: number): ViewStyle {
+  const isLast = columnIndex === teamCount - 1;
+  const innerAlignment = isLast ? 'flex-end' : 'center';
+  return {
+    alignSelf: columnIndex === 0 ? 'flex-start' : innerAlignment,
+    minWidth: `${100 / teamCount}%`,
+  };
+}
+
 export function CoiffeurFooter({ board }: BoardProps<CoiffeurSettings>): ReactNode {
   const { t } = useTranslator();
   const theme = useTheme();
@@ -23,6 +33,7 @@ export function CoiffeurFooter({ board }: BoardProps<CoiffeurSettings>): ReactNo
   const { isTablet, isShort } = useWindowLayout();
   const outlooks = calculateOutlooks(board);
   const lead = findLead(outlooks);
+  const uncatchableIndex = outlooks.findIndex(({ status }) => status === 'uncatchable');
   const reservedLength = getLongestLength(outlooks.map(({ total }) => String(total)));
   const phoneFontSize = isShort ? 24 : 30;
 
@@ -61,6 +72,21 @@ export function CoiffeurFooter({ board }: BoardProps<CoiffeurSettings>): ReactNo
           </Text>
         ))}
       />
+      {uncatchableIndex >= 0 && (
+        <GridRow
+          cells={[
+            <Row
+              key="badge"
+              accessible
+              role="group"
+              aria-label={`${getColumnName(board, uncatchableIndex)}: ${t('coiffeur.uncatchable')}`}
+              style={[styles.badge, getBadgeLayout(uncatchableIndex, outlooks.length)]}
+            >
+              <Pill tone="success" icon="trophy" text={t('coiffeur.uncatchable')} />
+            </Row>,
+          ]}
+        />
+      )}
       <Row gap="xs" style={styles.lead}>
         <Icon name={lead ? 'crown' : 'equal'} size={16} color={lead ? 'leader' : 'secondaryText'} />
         <Text variant="small" weight="semibold" numberOfLines={2} style={styles.leadText}>
@@ -71,10 +97,6 @@ export function CoiffeurFooter({ board }: BoardProps<CoiffeurSettings>): ReactNo
               })
             : t('coiffeur.level')}
         </Text>
-        {/* Only the leader can be uncatchable, so the badge stands beside the leader's name. */}
-        {outlooks.some(({ status }) => status === 'uncatchable') && (
-          <Pill tone="success" icon="trophy" text={t('coiffeur.uncatchable')} />
-        )}
       </Row>
     </Column>
   );
@@ -83,6 +105,7 @@ export function CoiffeurFooter({ board }: BoardProps<CoiffeurSettings>): ReactNo
 const styles = StyleSheet.create({
   footer: { paddingVertical: spacing.xs },
   total: { paddingHorizontal: 3 },
-  lead: { minHeight: 26, paddingHorizontal: spacing.sm },
+  badge: { justifyContent: 'center', paddingHorizontal: 2 },
+  lead: { minHeight: 22, paddingHorizontal: spacing.sm },
   leadText: { flex: 1 },
 });

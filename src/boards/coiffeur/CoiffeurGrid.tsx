@@ -17,8 +17,9 @@ import { describeProduct } from '../shared/descriptions';
 import { useBoardCommands } from '../shared/useBoardCommands';
 import { CellModal } from './CellModal';
 import { CoiffeurFooter } from './CoiffeurFooter';
-import { getGameTypeName } from './GameTypeIcon';
-import { GameTypeLabel, TeamHeaderRow } from './gridParts';
+import { getGameTypeName } from './descriptions';
+import { GameTypeLabel } from './GameTypeLabel';
+import { TeamHeaderRow } from './TeamHeaderRow';
 import { GridRow } from './GridRow';
 
 interface CellProps {

@@ -12,8 +12,9 @@ import { calculateAverage, type DealStatistics } from '../../domain/statistics';
 import { useTranslator } from '../../translations/translator';
 import type { StatisticsProps } from '../shared/boardDefinition';
 import { GamesWonCard } from '../shared/MetricCard';
-import { getGameTypeName } from './GameTypeIcon';
-import { GameTypeLabel, TeamHeaderRow } from './gridParts';
+import { getGameTypeName } from './descriptions';
+import { GameTypeLabel } from './GameTypeLabel';
+import { TeamHeaderRow } from './TeamHeaderRow';
 import { GridRow } from './GridRow';
 import { OutlookCard } from './OutlookCard';
 

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon, type IconName } from '../../components/Icon';
 import { useTheme } from '../../components/useTheme';
-import type { GameType, GameTypeId } from '../../domain/rules/coiffeurSettings';
+import type { GameTypeId } from '../../domain/rules/coiffeurSettings';
 import { suitColors } from '../../theme';
-import type { Translate } from '../../translations/translator';
 
 const SIZE = 22;
 const PETAL_ANGLES = [0, 60, 120, 180, 240, 300];
@@ -96,11 +95,4 @@ export function GameTypeIcon({ id }: { id: GameTypeId }): ReactNode {
       </Svg>
     </View>
   );
-}
-
-export function getGameTypeName(
-  { id, custom, name }: Pick<GameType, 'id' | 'custom' | 'name'>,
-  t: Translate,
-): string {
-  return custom ? name : t(`coiffeur.types.${id}.name`);
 }

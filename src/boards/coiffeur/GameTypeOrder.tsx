@@ -12,7 +12,8 @@ import {
 } from '../../domain/rules/coiffeurSettings';
 import { useTranslator } from '../../translations/translator';
 import { useSetupForm } from '../shared/useSetupForm';
-import { GameTypeIcon, getGameTypeName } from './GameTypeIcon';
+import { getGameTypeName } from './descriptions';
+import { GameTypeIcon } from './GameTypeIcon';
 
 /** The picked game types in row order, with their factors and the custom type's name. */
 export function GameTypeOrder({ onChange }: { onChange: (types: GameType[]) => void }): ReactNode {

@@ -5,7 +5,7 @@ import type { BoardDefinition } from '../shared/boardDefinition';
 import { CoiffeurGrid } from './CoiffeurGrid';
 import { CoiffeurSettingsFields, CoiffeurTeamFields } from './CoiffeurSettingsFields';
 import { CoiffeurStatistics } from './CoiffeurStatistics';
-import { describeCell } from './describeCell';
+import { describeCell } from './descriptions';
 
 export const coiffeurDefinition: BoardDefinition<CoiffeurSettings> = {
   icon: 'table-large',

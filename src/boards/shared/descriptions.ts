@@ -1,10 +1,15 @@
 import { getItemAt } from '../../domain/arrays';
-import type { BoardType, Entry, GameRecord } from '../../domain/entities';
+import type { BoardType, Entry, Game, GameRecord } from '../../domain/entities';
 import { countDeals } from '../../domain/entryGroups';
 import { findWinnerIndexes } from '../../domain/outcome';
 import { getColumnIndex } from '../../domain/totals';
 import type { EntryDescription, EntryLine } from '../../listitems/HistoryItem';
-import { formatPoints, formatSignedPoints, type Translate } from '../../translations/translator';
+import {
+  formatPoints,
+  formatSignedPoints,
+  type Translate,
+  type Translator,
+} from '../../translations/translator';
 
 export function getColumnName({ game }: Pick<GameRecord, 'game'>, columnIndex: number): string {
   return getItemAt(game.columns, columnIndex).name;
@@ -62,4 +67,12 @@ export function describeOutcome(record: GameRecord, boardType: BoardType, t: Tra
   return t(winnerNames.length === 1 ? 'board.winnerIs' : 'board.tieBetween', {
     names: winnerNames.join(', '),
   });
+}
+
+/** Returns the game's date and duration. */
+export function describeGameTime(
+  { startedAt, endedAt }: Game,
+  { formatDate, formatDuration }: Translator,
+): string {
+  return joinParts(formatDate(startedAt), formatDuration((endedAt ?? startedAt) - startedAt));
 }

@@ -1,10 +1,16 @@
 import type { Entry, GameRecord } from '../../domain/entities';
 import { getGameType } from '../../domain/rules/coiffeur';
-import type { CoiffeurSettings } from '../../domain/rules/coiffeurSettings';
+import type { CoiffeurSettings, GameType } from '../../domain/rules/coiffeurSettings';
 import type { EntryDescription } from '../../listitems/HistoryItem';
 import type { Translate } from '../../translations/translator';
 import { describeProduct, describeSingleEntry } from '../shared/descriptions';
-import { getGameTypeName } from './GameTypeIcon';
+
+export function getGameTypeName(
+  { id, custom, name }: Pick<GameType, 'id' | 'custom' | 'name'>,
+  t: Translate,
+): string {
+  return custom ? name : t(`coiffeur.types.${id}.name`);
+}
 
 export function describeCell(
   entry: Entry,

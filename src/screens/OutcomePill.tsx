@@ -1,17 +1,9 @@
 import type { ReactNode } from 'react';
-import { describeOutcome, joinParts } from '../boards/shared/descriptions';
+import { describeOutcome } from '../boards/shared/descriptions';
 import { Pill } from '../components/Pill';
 import { Row } from '../components/Stack';
-import type { BoardType, Game, GameRecord } from '../domain/entities';
-import { useTranslator, type Translator } from '../translations/translator';
-
-/** Returns the game's date and duration. */
-export function describeGameTime(
-  { startedAt, endedAt }: Game,
-  { formatDate, formatDuration }: Translator,
-): string {
-  return joinParts(formatDate(startedAt), formatDuration((endedAt ?? startedAt) - startedAt));
-}
+import type { BoardType, GameRecord } from '../domain/entities';
+import { useTranslator } from '../translations/translator';
 
 export function OutcomePill({
   record,
