@@ -23,7 +23,7 @@ function createBoardZone(directory) {
       (name) => `src/boards/${name}`,
     ),
     message: isBoard
-      ? 'Code that several boards use belongs in src/boards/shared or src/boards/table.'
+      ? 'Code that several boards use belongs in src/boards/common or src/boards/table.'
       : 'Shared board code must not depend on one board.',
   };
 }
@@ -33,7 +33,7 @@ const IMPORT_ZONES = [
   createLayerZone('data', ['domain']),
   createLayerZone('services', ['data', 'domain']),
   createLayerZone('stores', ['data', 'domain', 'services', 'translations']),
-  ...[...BOARD_DIRECTORIES, 'shared', 'table'].map(createBoardZone),
+  ...[...BOARD_DIRECTORIES, 'common', 'table'].map(createBoardZone),
   {
     target: ['src/components', 'src/modals', 'src/listitems'],
     from: ['src/stores', 'src/data', 'src/screens', 'src/boards', 'src/navigation'],

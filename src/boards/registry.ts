@@ -4,7 +4,7 @@ import { differenzlerDefinition } from './differenzler/definition';
 import { molotowDefinition } from './molotow/definition';
 import { pointsDefinition } from './points/definition';
 import { schieberDefinition } from './schieber/definition';
-import type { BoardDefinition } from './shared/boardDefinition';
+import type { BoardDefinition } from './common/boardDefinition';
 
 const DEFINITIONS_BY_BOARD_TYPE: Record<BoardType, BoardDefinition> = {
   schieber: schieberDefinition,

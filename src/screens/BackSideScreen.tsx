@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useBoardCommands } from '../boards/shared/useBoardCommands';
+import { useBoardCommands } from '../boards/common/useBoardCommands';
 import { Button } from '../components/Button';
 import { ScreenScrollView } from '../components/Screen';
 import { Grid } from '../components/Stack';

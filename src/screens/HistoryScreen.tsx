@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useBoardCommands } from '../boards/shared/useBoardCommands';
+import { useBoardCommands } from '../boards/common/useBoardCommands';
 import { useBoardState } from '../stores/appContext';
 import { useTranslator } from '../translations/translator';
 import { HistoryList } from './HistoryList';

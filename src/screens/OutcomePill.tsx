@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { describeOutcome } from '../boards/shared/descriptions';
+import { describeOutcome } from '../boards/common/descriptions';
 import { Pill } from '../components/Pill';
 import { Row } from '../components/Stack';
 import type { BoardType, GameRecord } from '../domain/entities';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { getBoardDefinition } from '../boards/registry';
-import { describeGameTime } from '../boards/shared/descriptions';
+import { describeGameTime } from '../boards/common/descriptions';
 import { Card, Section } from '../components/Card';
 import { ScoreSummary } from '../components/ScoreSummary';
 import { Column } from '../components/Stack';

@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { describeGameTime, describeOutcome } from '../boards/shared/descriptions';
+import { describeGameTime, describeOutcome } from '../boards/common/descriptions';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { ScreenList } from '../components/Screen';

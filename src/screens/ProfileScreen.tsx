@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
-import { joinParts } from '../boards/shared/descriptions';
+import { joinParts } from '../boards/common/descriptions';
 import { Screen } from '../components/Screen';
 import { useBoardState } from '../stores/appContext';
 import { useTranslator } from '../translations/translator';

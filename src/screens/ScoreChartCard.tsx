@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { getColumnName } from '../boards/shared/descriptions';
+import { getColumnName } from '../boards/common/descriptions';
 import { Card, Section } from '../components/Card';
 import { LineChart } from '../components/charts/LineChart';
 import { describeTotals } from '../components/ScoreSummary';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { getBoardDefinition } from '../boards/registry';
-import type { BoardProps, StatisticsProps } from '../boards/shared/boardDefinition';
+import type { BoardProps, StatisticsProps } from '../boards/common/boardDefinition';
 import { ChoiceGroup } from '../components/ChoiceGroup';
 import { ScreenScrollView } from '../components/Screen';
 import { StatusMessage } from '../components/StatusMessage';

@@ -1,4 +1,4 @@
-import { describeOutcome, getColumnName, joinParts } from '../boards/shared/descriptions';
+import { describeOutcome, getColumnName, joinParts } from '../boards/common/descriptions';
 import type { GameRecord, ProfileHeader } from '../domain/entities';
 import { calculateTotals } from '../domain/totals';
 import { useAppContext, useOverlayActions } from '../stores/appContext';

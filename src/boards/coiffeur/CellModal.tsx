@@ -6,9 +6,9 @@ import { KeypadModal } from '../../modals/KeypadModal';
 import { usePointsForm } from '../../modals/usePointsForm';
 import { useBoardState } from '../../stores/appContext';
 import { useTranslator } from '../../translations/translator';
-import { getColumnName } from '../shared/descriptions';
-import { useBoardCommands } from '../shared/useBoardCommands';
-import { createMaxValidator } from '../shared/validation';
+import { getColumnName } from '../common/descriptions';
+import { useBoardCommands } from '../common/useBoardCommands';
+import { createMaxValidator } from '../common/validation';
 import { describeCell, getGameTypeName } from './descriptions';
 
 interface CellModalProps {

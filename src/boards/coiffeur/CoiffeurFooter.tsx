@@ -12,8 +12,8 @@ import { calculateOutlooks, findLead } from '../../domain/rules/coiffeur';
 import type { CoiffeurSettings } from '../../domain/rules/coiffeurSettings';
 import { spacing } from '../../theme';
 import { useTranslator } from '../../translations/translator';
-import type { BoardProps } from '../shared/boardDefinition';
-import { getColumnName } from '../shared/descriptions';
+import type { BoardProps } from '../common/boardDefinition';
+import { getColumnName } from '../common/descriptions';
 import { GridRow } from './GridRow';
 
 /** Centres the badge under its column, and lets it overlap the neighbours where that is too narrow. */

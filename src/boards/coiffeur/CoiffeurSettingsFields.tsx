@@ -14,7 +14,7 @@ import {
   type GameTypeId,
 } from '../../domain/rules/coiffeurSettings';
 import { useTranslator } from '../../translations/translator';
-import { useSetupForm } from '../shared/useSetupForm';
+import { useSetupForm } from '../common/useSetupForm';
 import { GameTypeOrder } from './GameTypeOrder';
 import { GameTypePicker } from './GameTypePicker';
 

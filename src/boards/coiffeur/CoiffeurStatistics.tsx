@@ -10,8 +10,8 @@ import {
 } from '../../domain/rules/coiffeurSettings';
 import { calculateAverage, type DealStatistics } from '../../domain/statistics';
 import { useTranslator } from '../../translations/translator';
-import type { StatisticsProps } from '../shared/boardDefinition';
-import { GamesWonCard } from '../shared/MetricCard';
+import type { StatisticsProps } from '../common/boardDefinition';
+import { GamesWonCard } from '../common/MetricCard';
 import { getGameTypeName } from './descriptions';
 import { GameTypeLabel } from './GameTypeLabel';
 import { TeamHeaderRow } from './TeamHeaderRow';

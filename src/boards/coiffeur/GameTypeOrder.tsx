@@ -11,7 +11,7 @@ import {
   type GameType,
 } from '../../domain/rules/coiffeurSettings';
 import { useTranslator } from '../../translations/translator';
-import { useSetupForm } from '../shared/useSetupForm';
+import { useSetupForm } from '../common/useSetupForm';
 import { getGameTypeName } from './descriptions';
 import { GameTypeIcon } from './GameTypeIcon';
 

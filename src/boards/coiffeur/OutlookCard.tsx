@@ -17,8 +17,8 @@ import {
 } from '../../domain/rules/coiffeur';
 import type { CoiffeurSettings } from '../../domain/rules/coiffeurSettings';
 import { useTranslator, type Translate } from '../../translations/translator';
-import type { BoardProps } from '../shared/boardDefinition';
-import { getColumnName } from '../shared/descriptions';
+import type { BoardProps } from '../common/boardDefinition';
+import { getColumnName } from '../common/descriptions';
 
 const STATUS_TONES = {
   uncatchable: 'success',

@@ -1,7 +1,7 @@
 import { getItemAt } from '../../domain/arrays';
 import { countCells } from '../../domain/rules/coiffeur';
 import type { CoiffeurSettings } from '../../domain/rules/coiffeurSettings';
-import type { BoardDefinition } from '../shared/boardDefinition';
+import type { BoardDefinition } from '../common/boardDefinition';
 import { CoiffeurGrid } from './CoiffeurGrid';
 import { CoiffeurSettingsFields, CoiffeurTeamFields } from './CoiffeurSettingsFields';
 import { CoiffeurStatistics } from './CoiffeurStatistics';

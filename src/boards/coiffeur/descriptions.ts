@@ -3,7 +3,7 @@ import { getGameType } from '../../domain/rules/coiffeur';
 import type { CoiffeurSettings, GameType } from '../../domain/rules/coiffeurSettings';
 import type { EntryDescription } from '../../listitems/HistoryItem';
 import type { Translate } from '../../translations/translator';
-import { describeProduct, describeSingleEntry } from '../shared/descriptions';
+import { describeProduct, describeSingleEntry } from '../common/descriptions';
 
 export function getGameTypeName(
   { id, custom, name }: Pick<GameType, 'id' | 'custom' | 'name'>,

@@ -16,9 +16,9 @@ import {
   type DifferenzlerSettings,
 } from '../../domain/rules/differenzler';
 import { formatPoints, useTranslator } from '../../translations/translator';
-import type { BoardProps } from '../shared/boardDefinition';
-import { getColumnName } from '../shared/descriptions';
-import { useBoardCommands } from '../shared/useBoardCommands';
+import type { BoardProps } from '../common/boardDefinition';
+import { getColumnName } from '../common/descriptions';
+import { useBoardCommands } from '../common/useBoardCommands';
 import { TableRoundModal } from '../table/TableRoundModal';
 import { TableScores } from '../table/TableScores';
 import { AnnounceModal } from './AnnounceModal';

@@ -3,8 +3,8 @@ import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/ChoiceGroup';
 import { EXACT_HIT_BONUS, type DifferenzlerSettings } from '../../domain/rules/differenzler';
 import { useTranslator } from '../../translations/translator';
-import { DeckPointsSetting } from '../shared/settingsFields';
-import { useSetupForm } from '../shared/useSetupForm';
+import { DeckPointsSetting } from '../common/settingsFields';
+import { useSetupForm } from '../common/useSetupForm';
 import { RoundLimitSetting } from '../table/settingsFields';
 
 export function DifferenzlerSettingsFields(): ReactNode {

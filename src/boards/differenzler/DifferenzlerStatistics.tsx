@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { calculateAverage, type ParticipantStatistics } from '../../domain/statistics';
 import { useTranslator } from '../../translations/translator';
-import type { StatisticsProps } from '../shared/boardDefinition';
-import { MetricCard } from '../shared/MetricCard';
+import type { StatisticsProps } from '../common/boardDefinition';
+import { MetricCard } from '../common/MetricCard';
 import { TableStatistics } from '../table/TableStatistics';
 
 export function DifferenzlerStatistics(props: StatisticsProps): ReactNode {

@@ -10,8 +10,8 @@ import { Dialog } from '../../modals/Dialog';
 import { useDialogSubmit } from '../../modals/dialogContext';
 import { useBoardState } from '../../stores/appContext';
 import { formatSignedPoints, useTranslator } from '../../translations/translator';
-import { getColumnName, joinParts } from '../shared/descriptions';
-import { useBoardCommands } from '../shared/useBoardCommands';
+import { getColumnName, joinParts } from '../common/descriptions';
+import { useBoardCommands } from '../common/useBoardCommands';
 
 /** Adds a meld, or changes the value of `editedEntry`. The tap on a value saves. */
 export function MeldModal({ editedEntry }: { editedEntry?: Entry }): ReactNode {

@@ -10,8 +10,8 @@ import { addQuickPoints, type SchieberSettings } from '../../domain/rules/schieb
 import { calculateTotals } from '../../domain/totals';
 import { spacing } from '../../theme';
 import { useTranslator } from '../../translations/translator';
-import type { BoardProps } from '../shared/boardDefinition';
-import { useBoardCommands } from '../shared/useBoardCommands';
+import type { BoardProps } from '../common/boardDefinition';
+import { useBoardCommands } from '../common/useBoardCommands';
 import { MultiplierSelector } from './MultiplierSelector';
 import { SchieberRoundModal } from './SchieberRoundModal';
 import { TeamColumn } from './TeamColumn';

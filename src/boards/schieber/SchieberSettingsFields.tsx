@@ -8,8 +8,8 @@ import {
   type SchieberSettings,
 } from '../../domain/rules/schieber';
 import { useTranslator } from '../../translations/translator';
-import { DeckPointsSetting, NumberSetting } from '../shared/settingsFields';
-import { useSetupForm } from '../shared/useSetupForm';
+import { DeckPointsSetting, NumberSetting } from '../common/settingsFields';
+import { useSetupForm } from '../common/useSetupForm';
 
 export function SchieberSettingsFields(): ReactNode {
   const { t } = useTranslator();

@@ -13,7 +13,7 @@ import {
   type Statistics,
 } from '../../domain/statistics';
 import { useTranslator, type TranslationKey } from '../../translations/translator';
-import type { StatisticsProps } from '../shared/boardDefinition';
+import type { StatisticsProps } from '../common/boardDefinition';
 
 const METRICS: {
   titleKey: TranslationKey;

@@ -5,14 +5,14 @@ import type { SchieberSettings } from '../../domain/rules/schieber';
 import { calculateTotals } from '../../domain/totals';
 import type { EntryDescription } from '../../listitems/HistoryItem';
 import type { Translate } from '../../translations/translator';
-import type { BoardDefinition } from '../shared/boardDefinition';
+import type { BoardDefinition } from '../common/boardDefinition';
 import {
   createEntryLine,
   describeProduct,
   describeSingleEntry,
   getDisplayedRoundNumber,
   joinParts,
-} from '../shared/descriptions';
+} from '../common/descriptions';
 import { SchieberActions, SchieberControls, SchieberScores } from './SchieberBoard';
 import { SchieberSettingsFields } from './SchieberSettingsFields';
 import { SchieberStatistics } from './SchieberStatistics';

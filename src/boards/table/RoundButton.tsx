@@ -3,8 +3,8 @@ import { Button } from '../../components/Button';
 import type { RoundingMode } from '../../domain/rules/boardRules';
 import { roundPoints } from '../../domain/rules/table';
 import { useTranslator } from '../../translations/translator';
-import type { BoardProps } from '../shared/boardDefinition';
-import { useBoardCommands } from '../shared/useBoardCommands';
+import type { BoardProps } from '../common/boardDefinition';
+import { useBoardCommands } from '../common/useBoardCommands';
 import { describeCountedValue } from './descriptions';
 import { TableRoundModal } from './TableRoundModal';
 

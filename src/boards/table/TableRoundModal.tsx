@@ -10,9 +10,9 @@ import { KeypadModal } from '../../modals/KeypadModal';
 import { usePointsForm } from '../../modals/usePointsForm';
 import { useBoardState } from '../../stores/appContext';
 import { formatPoints, formatSignedPoints, useTranslator } from '../../translations/translator';
-import { getColumnName } from '../shared/descriptions';
-import { useBoardCommands } from '../shared/useBoardCommands';
-import { createMaxValidator } from '../shared/validation';
+import { getColumnName } from '../common/descriptions';
+import { useBoardCommands } from '../common/useBoardCommands';
+import { createMaxValidator } from '../common/validation';
 
 interface TableRoundModalProps {
   /** Whether a sum above the points per round can be saved as a flagged round. */

@@ -7,9 +7,9 @@ import { findLeaderIndexes } from '../../domain/outcome';
 import type { TableSettings } from '../../domain/rules/table';
 import { calculateTotals } from '../../domain/totals';
 import { formatPoints, useTranslator } from '../../translations/translator';
-import type { BoardProps } from '../shared/boardDefinition';
-import { getColumnName } from '../shared/descriptions';
-import { useBoardCommands } from '../shared/useBoardCommands';
+import type { BoardProps } from '../common/boardDefinition';
+import { getColumnName } from '../common/descriptions';
+import { useBoardCommands } from '../common/useBoardCommands';
 import { describeMismatch } from './descriptions';
 import { EditCellModal } from './EditCellModal';
 

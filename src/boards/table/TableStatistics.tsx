@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { calculateAverage } from '../../domain/statistics';
-import type { StatisticsProps } from '../shared/boardDefinition';
-import { GamesWonCard, MetricCard } from '../shared/MetricCard';
+import type { StatisticsProps } from '../common/boardDefinition';
+import { GamesWonCard, MetricCard } from '../common/MetricCard';
 
 interface TableStatisticsProps extends StatisticsProps {
   averageTitle: string;

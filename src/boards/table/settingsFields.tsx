@@ -3,8 +3,8 @@ import { RoundingField } from '../../components/RoundingField';
 import type { RoundingMode } from '../../domain/rules/boardRules';
 import { ROUND_LIMIT_RANGE } from '../../domain/rules/table';
 import { useTranslator } from '../../translations/translator';
-import { NumberSetting } from '../shared/settingsFields';
-import { useSetupForm } from '../shared/useSetupForm';
+import { NumberSetting } from '../common/settingsFields';
+import { useSetupForm } from '../common/useSetupForm';
 
 export function RoundLimitSetting(): ReactNode {
   const { t } = useTranslator();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { getBoardDefinition } from '../../boards/registry';
-import { joinParts } from '../../boards/shared/descriptions';
+import { joinParts } from '../../boards/common/descriptions';
 import { IconDisc } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { getBoardDefinition } from '../../boards/registry';
-import type { BoardProps } from '../../boards/shared/boardDefinition';
-import { useBoardCommands } from '../../boards/shared/useBoardCommands';
+import type { BoardProps } from '../../boards/common/boardDefinition';
+import { useBoardCommands } from '../../boards/common/useBoardCommands';
 import { DealerBar } from '../../components/DealerBar';
 import { LastEntryBar } from '../../components/LastEntryBar';
 import { RotatedView } from '../../components/motion';

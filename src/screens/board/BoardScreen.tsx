@@ -1,8 +1,8 @@
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { getBoardDefinition } from '../../boards/registry';
-import { BoardRotationContext } from '../../boards/shared/boardRotation';
-import { joinParts } from '../../boards/shared/descriptions';
-import { useBoardCommands } from '../../boards/shared/useBoardCommands';
+import { BoardRotationContext } from '../../boards/common/boardRotation';
+import { joinParts } from '../../boards/common/descriptions';
+import { useBoardCommands } from '../../boards/common/useBoardCommands';
 import type { HeaderAction } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { toggleBoardRotation } from '../../domain/preferences';

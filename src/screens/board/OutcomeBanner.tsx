@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import type { BoardProps } from '../../boards/shared/boardDefinition';
-import { listWinnerNames } from '../../boards/shared/descriptions';
-import { useBoardCommands } from '../../boards/shared/useBoardCommands';
+import type { BoardProps } from '../../boards/common/boardDefinition';
+import { listWinnerNames } from '../../boards/common/descriptions';
+import { useBoardCommands } from '../../boards/common/useBoardCommands';
 import { Button } from '../../components/Button';
 import { Grid } from '../../components/Stack';
 import { SlideInView } from '../../components/motion';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { getBoardDefinition } from '../../boards/registry';
-import { describeOutcome } from '../../boards/shared/descriptions';
+import { describeOutcome } from '../../boards/common/descriptions';
 import type { BoardState } from '../../domain/entities';
 import { listHistoryItems } from '../../domain/history';
 import { getEntryBlocker } from '../../domain/outcome';

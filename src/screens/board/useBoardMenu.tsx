@@ -1,4 +1,4 @@
-import { useBoardCommands } from '../../boards/shared/useBoardCommands';
+import { useBoardCommands } from '../../boards/common/useBoardCommands';
 import type { BoardState } from '../../domain/entities';
 import { finishGame, resumeGame, startNewGame } from '../../domain/gameCommands';
 import { canFinishGame } from '../../domain/outcome';

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useBoardCommands } from '../../boards/shared/useBoardCommands';
+import { useBoardCommands } from '../../boards/common/useBoardCommands';
 import type { Command } from '../../domain/command';
 import { runInNewGame } from '../../domain/gameCommands';
 import { extractSetup, type ProfileSetup } from '../../domain/setup';

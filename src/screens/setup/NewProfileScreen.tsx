@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { fillParticipants } from '../../boards/shared/useSetupForm';
+import { fillParticipants } from '../../boards/common/useSetupForm';
 import { getItemAt } from '../../domain/arrays';
 import type { BoardType } from '../../domain/entities';
 import type { RoundingMode } from '../../domain/rules/boardRules';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useSetupForm } from '../../boards/shared/useSetupForm';
+import { useSetupForm } from '../../boards/common/useSetupForm';
 import { TextField } from '../../components/TextField';
 import { MAX_PARTICIPANT_NAME_LENGTH } from '../../domain/names';
 import { useTranslator } from '../../translations/translator';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { fillParticipants, useSetupForm } from '../../boards/shared/useSetupForm';
+import { fillParticipants, useSetupForm } from '../../boards/common/useSetupForm';
 import { Button, IconButton } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { Icon } from '../../components/Icon';

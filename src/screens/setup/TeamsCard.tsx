@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { getBoardDefinition } from '../../boards/registry';
-import { useSetupForm } from '../../boards/shared/useSetupForm';
+import { useSetupForm } from '../../boards/common/useSetupForm';
 import { Card, Section } from '../../components/Card';
 import { ChoiceField, createNumberChoices } from '../../components/ChoiceGroup';
 import { Grid } from '../../components/Stack';
