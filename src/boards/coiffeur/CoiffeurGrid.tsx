@@ -99,7 +99,7 @@ export function CoiffeurGrid({ board }: BoardProps<CoiffeurSettings>): ReactNode
     <Column fill gap="sm">
       <Column fill style={cardStyles.frame}>
         <TeamHeaderRow names={teamNames} />
-        <ScrollView contentContainerStyle={styles.rows}>
+        <ScrollView persistentScrollbar contentContainerStyle={styles.rows}>
           {board.game.settings.types.map(renderRow)}
         </ScrollView>
       </Column>

@@ -1,4 +1,5 @@
 import { useCallback, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Stack';
 import type { Entry } from '../../domain/entities';
@@ -23,8 +24,8 @@ export function MolotowActions({ board }: BoardProps<MolotowSettings>): ReactNod
   const { t } = useTranslator();
   const { openEntryDialog } = useBoardCommands();
   return (
-    <Row gap="sm">
-      <Column fill>
+    <Row gap="sm" style={styles.actions}>
+      <Column style={styles.action}>
         <Button
           variant="secondary"
           label={t('board.meld')}
@@ -32,9 +33,15 @@ export function MolotowActions({ board }: BoardProps<MolotowSettings>): ReactNod
           onPress={() => openEntryDialog(<MeldModal />)}
         />
       </Column>
-      <Column fill>
+      <Column style={styles.action}>
         <RoundButton board={board} />
       </Column>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // The buttons stack where their labels do not fit side by side.
+  actions: { flexWrap: 'wrap' },
+  action: { flexGrow: 1, minWidth: '45%' },
+});

@@ -9,7 +9,7 @@ import { calculateSlateMarks } from '../../domain/rules/schieber';
 import { fontFamilies, radii } from '../../theme';
 
 /** Below this height the marks would be illegible, and the slate gives way to the buttons. */
-const MIN_HEIGHT = 60;
+const MIN_HEIGHT = 56;
 
 function SlateDrawing({ total, width, height }: Size & { total: number }): ReactNode {
   const { colors } = useTheme();
