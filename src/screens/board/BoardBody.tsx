@@ -80,17 +80,13 @@ export function BoardBody({ board }: BoardProps): ReactNode {
           <definition.Scores board={board} />
         </Column>
         {isLandscape ? (
-          <ScrollView
-            bounces={false}
-            style={{ flexGrow: 0, width: sidePaneWidth }}
-            contentContainerStyle={styles.sidePane}
-          >
-            <Column gap="sm">
+          <Column gap="sm" style={{ width: sidePaneWidth }}>
+            <ScrollView bounces={false} contentContainerStyle={styles.status}>
               {status}
               {isTablet && <ScoreChartCard record={board} />}
-            </Column>
+            </ScrollView>
             {controls}
-          </ScrollView>
+          </Column>
         ) : (
           controls
         )}
@@ -102,5 +98,5 @@ export function BoardBody({ board }: BoardProps): ReactNode {
 const styles = StyleSheet.create({
   body: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   landscapeBody: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm },
-  sidePane: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm },
+  status: { gap: spacing.sm },
 });
