@@ -20,7 +20,7 @@ import { OutcomeBanner } from './OutcomeBanner';
 
 /** In a lower window, such as a split screen, the last-entry bar gives way to the totals. */
 const MIN_STACKED_HEIGHT = 420;
-const SIDE_PANE_WIDTHS = { phone: 248, tablet: 320 };
+const SIDE_PANE_WIDTHS = { phone: 304, tablet: 320 };
 
 /** The parts that all boards share, around the board type's own. */
 export function BoardBody({ board }: BoardProps): ReactNode {
