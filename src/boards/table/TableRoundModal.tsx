@@ -9,10 +9,19 @@ import { evaluateRound, type RoundEvaluation } from '../../domain/rules/tableRou
 import { KeypadModal } from '../../modals/KeypadModal';
 import { usePointsForm } from '../../modals/usePointsForm';
 import { useBoardState } from '../../stores/appContext';
-import { formatPoints, formatSignedPoints, useTranslator } from '../../translations/translator';
+import {
+  formatPoints,
+  formatSignedPoints,
+  useTranslator,
+  type TranslationKey,
+} from '../../translations/translator';
 import { getColumnName } from '../common/descriptions';
 import { useBoardCommands } from '../common/useBoardCommands';
-import { createMaxValidator } from '../common/validation';
+
+const ERROR_KEYS: Partial<Record<RoundEvaluation['status'], TranslationKey>> = {
+  sumExceeded: 'validation.sumExceeds',
+  maxExceeded: 'validation.max',
+};
 
 interface TableRoundModalProps {
   /** Whether a sum above the points per round can be saved as a flagged round. */
@@ -36,10 +45,10 @@ export function TableRoundModal({
   const constraints = { pointsPerRound, allowsExcess };
   const form = usePointsForm({
     initialValues: columns.map(() => null),
-    validatePoints: (points) =>
-      evaluateRound(points, constraints).status === 'sumExceeded'
-        ? t('validation.sumExceeds', { max: range.max })
-        : createMaxValidator(range.max, t)(points),
+    validatePoints: (points) => {
+      const errorKey = ERROR_KEYS[evaluateRound(points, constraints).status];
+      return errorKey && t(errorKey, { max: range.max });
+    },
   });
   const round = evaluateRound(form.points, constraints);
   const canSave = round.status === 'valid' || round.status === 'mismatch';

@@ -24,7 +24,9 @@ export interface TableSettings {
   target?: number | null;
 }
 
-export function getCellRange({ pointsPerRound }: TableSettings): IntegerRange {
+export function getCellRange({
+  pointsPerRound,
+}: Pick<TableSettings, 'pointsPerRound'>): IntegerRange {
   return pointsPerRound === null
     ? { min: -MAX_ROUND_POINTS, max: MAX_ROUND_POINTS }
     : { min: 0, max: pointsPerRound };

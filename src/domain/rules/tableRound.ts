@@ -1,5 +1,6 @@
 import { calculateSum } from '../arrays';
 import type { EntryGroup } from '../entryGroups';
+import { getCellRange } from './table';
 
 export interface RoundConstraints {
   pointsPerRound: number | null;
@@ -30,14 +31,16 @@ export function evaluateRound(
   const emptyCount = typedPoints.filter((points) => points === null).length;
   const unfilledRound = { points: typedPoints, remainderIndex: null, sum: typedSum };
 
+  if (pointsPerRound !== null && typedSum > pointsPerRound && !allowsExcess) {
+    return { ...unfilledRound, status: 'sumExceeded' };
+  }
+  const { max } = getCellRange({ pointsPerRound });
+  if (typedPoints.some((points) => Math.abs(points ?? 0) > max)) {
+    return { ...unfilledRound, status: 'maxExceeded' };
+  }
   if (pointsPerRound === null) {
     if (emptyCount === typedPoints.length) return { ...unfilledRound, status: 'incomplete' };
     return { ...unfilledRound, points: typedPoints.map((points) => points ?? 0), status: 'valid' };
-  }
-  if (typedSum > pointsPerRound && !allowsExcess)
-    return { ...unfilledRound, status: 'sumExceeded' };
-  if (typedPoints.some((points) => points !== null && points > pointsPerRound)) {
-    return { ...unfilledRound, status: 'maxExceeded' };
   }
   // Several empty fields are determined only when no points remain for them.
   if (emptyCount > 1 && typedSum !== pointsPerRound)

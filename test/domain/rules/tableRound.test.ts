@@ -123,3 +123,9 @@ describe('findMismatchedSum', () => {
     expect(findMismatchedSum(createGroup(addMeld(0, 50)), 157)).toBeNull();
   });
 });
+
+it.each([10000, -10000])('returns maxExceeded for %d when pointsPerRound is null', (points) => {
+  const round = evaluateRound([points, null], { pointsPerRound: null, allowsExcess: false });
+
+  expect(round.status).toBe('maxExceeded');
+});
