@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { radii, spacing } from '../theme';
-import { useTranslator } from '../translations/translator';
+import { joinParts, useTranslator } from '../translations/translator';
 import { Button, IconButton } from './Button';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
@@ -28,7 +28,7 @@ export function WinBanner({ winnerNames, onNewGame, onShare }: WinBannerProps): 
             {t(winnerNames.length > 1 ? 'board.tie' : 'board.winner')}
           </Text>
           <Text variant="heading" color="onFill" numberOfLines={2}>
-            {winnerNames.join(' · ')}
+            {joinParts(...winnerNames)}
           </Text>
         </Column>
         <IconButton

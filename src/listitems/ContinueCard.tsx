@@ -11,7 +11,7 @@ import { useWindowLayout } from '../components/useLayout';
 import { useTheme } from '../components/useTheme';
 import type { BoardState } from '../domain/entities';
 import { radii, spacing } from '../theme';
-import { useTranslator } from '../translations/translator';
+import { joinParts, useTranslator } from '../translations/translator';
 
 export function ContinueCard({
   board,
@@ -25,7 +25,7 @@ export function ContinueCard({
   const { isTablet } = useWindowLayout();
   const cardStyles = useCardStyles();
   const { name, boardType } = board.profile;
-  const title = `${name} · ${t(`boards.${boardType}.name`)}`;
+  const title = joinParts(name, t(`boards.${boardType}.name`));
   return (
     <Touchable
       label={[t('home.continue'), title, ...describeTotals(board)].join(', ')}

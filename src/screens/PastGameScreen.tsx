@@ -9,7 +9,7 @@ import { PromptModal } from '../modals/PromptModal';
 import type { ScreenProps } from '../navigation/routes';
 import { useBoardState, useOverlayActions, usePastGames } from '../stores/appContext';
 import { useSave } from '../stores/useSave';
-import { useTranslator } from '../translations/translator';
+import { joinParts, useTranslator } from '../translations/translator';
 import { HistoryList } from './HistoryList';
 import { OutcomePill } from './OutcomePill';
 import { ProfileScreen } from './ProfileScreen';
@@ -44,7 +44,10 @@ export function PastGameScreen({ navigation, route }: ScreenProps<'PastGame'>): 
     );
   }
 
-  const rules = `${t(`boards.${boardType}.name`)} · ${getBoardDefinition(boardType).describeRules(game.settings, t)}`;
+  const rules = joinParts(
+    t(`boards.${boardType}.name`),
+    getBoardDefinition(boardType).describeRules(game.settings, t),
+  );
   const header = (
     <Column gap="md">
       <Card>

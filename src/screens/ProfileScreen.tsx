@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
-import { joinParts } from '../boards/common/descriptions';
 import { Screen } from '../components/Screen';
 import { useBoardState } from '../stores/appContext';
-import { useTranslator } from '../translations/translator';
+import { joinParts, useTranslator } from '../translations/translator';
 
 /** A screen that is reached from a board's menu, with the open profile as its subtitle. */
 export function ProfileScreen(

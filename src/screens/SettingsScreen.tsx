@@ -12,7 +12,7 @@ import { LANGUAGE_SETTINGS, THEME_SETTINGS, type AppSettings } from '../data/app
 import type { ScreenProps } from '../navigation/routes';
 import { useAppSettings } from '../stores/appContext';
 import { useSave } from '../stores/useSave';
-import { useTranslator } from '../translations/translator';
+import { joinParts, useTranslator } from '../translations/translator';
 import { useExport } from './backup/useExport';
 import { useImport } from './backup/useImport';
 
@@ -78,7 +78,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             <Row gap="md">
               <IconDisc name="tally-mark-5" />
               <Column fill>
-                <Text weight="semibold">{`${t('app.name')} · ${t('app.subtitle')}`}</Text>
+                <Text weight="semibold">{joinParts(t('app.name'), t('app.subtitle'))}</Text>
                 <Text variant="small" color="secondaryText">
                   {t('settings.version', { version: appConfig.expo.version })}
                 </Text>

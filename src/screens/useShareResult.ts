@@ -1,8 +1,8 @@
-import { describeOutcome, getColumnName, joinParts } from '../boards/common/descriptions';
+import { describeOutcome, getColumnName } from '../boards/common/descriptions';
 import type { GameRecord, ProfileHeader } from '../domain/entities';
 import { calculateTotals } from '../domain/totals';
 import { useAppContext, useOverlayActions } from '../stores/appContext';
-import { formatPoints, useTranslator } from '../translations/translator';
+import { formatPoints, joinParts, useTranslator } from '../translations/translator';
 
 /** Returns a function that shares a game's result as plain text. */
 export function useShareResult({ name, boardType }: ProfileHeader): (record: GameRecord) => void {

@@ -59,6 +59,10 @@ export function formatPoints(points: number | string): string {
   return String(points).replace('-', '−');
 }
 
+export function joinParts(...parts: string[]): string {
+  return parts.join(' · ');
+}
+
 export function formatSignedPoints(points: number): string {
   return points > 0 ? `+${points}` : formatPoints(points);
 }

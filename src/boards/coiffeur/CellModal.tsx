@@ -5,7 +5,7 @@ import type { CoiffeurSettings, GameType } from '../../domain/rules/coiffeurSett
 import { KeypadModal } from '../../modals/KeypadModal';
 import { usePointsForm } from '../../modals/usePointsForm';
 import { useBoardState } from '../../stores/appContext';
-import { useTranslator } from '../../translations/translator';
+import { joinParts, useTranslator } from '../../translations/translator';
 import { getColumnName } from '../common/descriptions';
 import { useBoardCommands } from '../common/useBoardCommands';
 import { createMaxValidator } from '../common/validation';
@@ -32,7 +32,7 @@ export function CellModal({ gameType, columnIndex }: CellModalProps): ReactNode 
 
   return (
     <KeypadModal
-      title={`${getGameTypeName(gameType, t)} · ${gameType.factor}×`}
+      title={joinParts(getGameTypeName(gameType, t), `${gameType.factor}×`)}
       headerAction={
         entry && {
           label: t('coiffeur.clearCell'),

@@ -7,16 +7,13 @@ import type { EntryDescription, EntryLine } from '../../listitems/HistoryItem';
 import {
   formatPoints,
   formatSignedPoints,
+  joinParts,
   type Translate,
   type Translator,
 } from '../../translations/translator';
 
 export function getColumnName({ game }: Pick<GameRecord, 'game'>, columnIndex: number): string {
   return getItemAt(game.columns, columnIndex).name;
-}
-
-export function joinParts(...parts: string[]): string {
-  return parts.join(' · ');
 }
 
 export function createEntryLine(entry: Entry, record: GameRecord, detail?: string): EntryLine {

@@ -9,8 +9,8 @@ import { getColumnIndex } from '../../domain/totals';
 import { Dialog } from '../../modals/Dialog';
 import { useDialogSubmit } from '../../modals/dialogContext';
 import { useBoardState } from '../../stores/appContext';
-import { formatSignedPoints, useTranslator } from '../../translations/translator';
-import { getColumnName, joinParts } from '../common/descriptions';
+import { formatSignedPoints, joinParts, useTranslator } from '../../translations/translator';
+import { getColumnName } from '../common/descriptions';
 import { useBoardCommands } from '../common/useBoardCommands';
 
 /** Adds a meld, or changes the value of `editedEntry`. The tap on a value saves. */

@@ -17,7 +17,7 @@ import {
   type QuickStep,
 } from '../../domain/rules/schieber';
 import { radii, spacing } from '../../theme';
-import { useTranslator } from '../../translations/translator';
+import { joinParts, useTranslator } from '../../translations/translator';
 import { Slate } from './Slate';
 
 interface TeamColumnProps {
@@ -115,7 +115,7 @@ export function TeamColumn(props: TeamColumnProps): ReactNode {
           align="center"
           numberOfLines={1}
         >
-          {column.memberNames.join(' · ')}
+          {joinParts(...column.memberNames)}
         </Text>
       </Column>
       <Column gap="sm" style={styles.body}>

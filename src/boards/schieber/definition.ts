@@ -4,14 +4,13 @@ import type { EntryGroup } from '../../domain/entryGroups';
 import type { SchieberSettings } from '../../domain/rules/schieber';
 import { calculateTotals } from '../../domain/totals';
 import type { EntryDescription } from '../../listitems/HistoryItem';
-import type { Translate } from '../../translations/translator';
+import { joinParts, type Translate } from '../../translations/translator';
 import type { BoardDefinition } from '../common/boardDefinition';
 import {
   createEntryLine,
   describeProduct,
   describeSingleEntry,
   getDisplayedRoundNumber,
-  joinParts,
 } from '../common/descriptions';
 import { SchieberActions, SchieberControls, SchieberScores } from './SchieberBoard';
 import { SchieberSettingsFields } from './SchieberSettingsFields';

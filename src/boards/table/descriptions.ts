@@ -3,8 +3,8 @@ import type { EntryGroup } from '../../domain/entryGroups';
 import type { TableSettings } from '../../domain/rules/table';
 import { findMismatchedSum } from '../../domain/rules/tableRound';
 import type { EntryDescription } from '../../listitems/HistoryItem';
-import { formatPoints, type Translate } from '../../translations/translator';
-import { createEntryLine, getDisplayedRoundNumber, joinParts } from '../common/descriptions';
+import { formatPoints, joinParts, type Translate } from '../../translations/translator';
+import { createEntryLine, getDisplayedRoundNumber } from '../common/descriptions';
 
 /** Returns "167 of 157" for a round that does not add up, else null. */
 export function describeMismatch(

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { getBoardDefinition } from '../../boards/registry';
-import { joinParts } from '../../boards/common/descriptions';
 import { IconDisc } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -10,7 +9,7 @@ import { PromptModal } from '../../modals/PromptModal';
 import { useOverlayActions } from '../../stores/appContext';
 import { useBackupActions, type ImportPlan } from '../../stores/backup';
 import { useSave } from '../../stores/useSave';
-import { useTranslator, type Translate } from '../../translations/translator';
+import { joinParts, useTranslator, type Translate } from '../../translations/translator';
 import { useExclusiveTask } from './useExclusiveTask';
 
 function ImportItemRow({ boardType, name, importName, gameCount }: ImportItem): ReactNode {

@@ -1,7 +1,6 @@
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { getBoardDefinition } from '../../boards/registry';
 import { BoardRotationContext } from '../../boards/common/boardRotation';
-import { joinParts } from '../../boards/common/descriptions';
 import { useBoardCommands } from '../../boards/common/useBoardCommands';
 import type { HeaderAction } from '../../components/Header';
 import { Screen } from '../../components/Screen';
@@ -9,7 +8,7 @@ import { toggleBoardRotation } from '../../domain/preferences';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppContext, useBoardState } from '../../stores/appContext';
 import { useLoadedValue } from '../../stores/useAsyncValue';
-import { useTranslator } from '../../translations/translator';
+import { joinParts, useTranslator } from '../../translations/translator';
 import { LoadStateView } from '../LoadStateView';
 import { BoardBody } from './BoardBody';
 import { useBoardFeedback } from './useBoardFeedback';
