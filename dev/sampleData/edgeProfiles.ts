@@ -23,7 +23,7 @@ type EdgeProfile = Omit<SampleProfile, 'ageHours'>;
 
 // Every name has the maximum length of 20 characters.
 const LONG_TEAM_NAMES = ['Wädenswiler Wildsäue', 'Schaffhauser Böcklis', 'Oberwalliser Murmeli'];
-const LONG_PLAYER_NAMES = [
+export const LONG_PLAYER_NAMES = [
   'Maximiliane Wyssmann',
   'Hans-Ruedi Zimmerlin',
   'Annemarie Zimmermann',
